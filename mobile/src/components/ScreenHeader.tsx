@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../hooks/useAppNavigation';
+import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface ScreenHeaderProps {
+  /** A string becomes the heading; an element, such as a search field, takes its space. */
+  title?: ReactNode;
+  /** Replaces the back button. The first screen of a tab passes null. */
+  leading?: ReactNode;
+  /** Trailing IconButtons. */
+  children?: ReactNode;
+}
+
+function BackButton(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      label="Back"
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function ScreenHeader({
+  title,
+  leading = <BackButton />,
+  children,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.title}>
+        {typeof title === 'string' ? (
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: 6,
+    paddingBottom: 10,
+  },
+  title: {flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+});

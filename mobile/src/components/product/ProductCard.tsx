@@ -1,0 +1,50 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import type {PricedProduct} from '../../catalogue/types';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {Card} from '../Card';
+import {Touchable} from '../Touchable';
+import {FavouriteButton} from './FavouriteButton';
+import {DiscountBadge} from './ProductBadges';
+import {ProductImage} from './ProductImage';
+import {ProductSummary} from './ProductSummary';
+import {describeProduct} from './productText';
+
+interface ProductCardProps {
+  product: PricedProduct;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A product in a grid or a carousel. */
+export const ProductCard = memo(function ProductCardView({
+  product,
+  style,
+}: ProductCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Card padding={0} style={style}>
+      <Touchable
+        aria-label={describeProduct(product)}
+        onPress={() =>
+          navigation.push('ProductDetail', {productId: product.id})
+        }
+        style={styles.content}>
+        <ProductImage url={product.imageUrls[0]} style={styles.image} />
+        <DiscountBadge price={product.effectivePrice} style={styles.discount} />
+        <ProductSummary product={product} />
+      </Touchable>
+      <FavouriteButton
+        product={product}
+        placement="image"
+        style={styles.favourite}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: 8, padding: 12, paddingTop: 8},
+  image: {height: 120, marginHorizontal: -4},
+  discount: {position: 'absolute', top: 14, left: 14},
+  favourite: {position: 'absolute', top: 3, right: 3},
+});

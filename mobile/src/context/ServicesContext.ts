@@ -1,0 +1,17 @@
+import {createContext, useContext} from 'react';
+import type {PlatformServices} from '../platform';
+import type {AppServices} from '../runtime';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices must be called inside ServicesContext');
+  }
+  return services;
+}
+
+export function usePlatform(): PlatformServices {
+  return useServices().platform;
+}

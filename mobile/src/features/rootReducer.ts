@@ -1,0 +1,51 @@
+import {combineReducers, type Reducer} from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  type MigrationManifest,
+  type Storage,
+} from 'redux-persist';
+import {baseApi} from '../services/baseApi';
+import {accountSlice} from './account/accountSlice';
+import {basketSlice} from './basket/basketSlice';
+import {favouritesSlice} from './favourites/favouritesSlice';
+import {lifecycleSlice} from './lifecycle/lifecycleSlice';
+import {settingsSlice} from './settings/settingsSlice';
+
+/** Each of these is stored under its own key, `persist:<name>`. */
+const PERSISTED_REDUCERS = {
+  account: accountSlice.reducer,
+  basket: basketSlice.reducer,
+  favourites: favouritesSlice.reducer,
+  settings: settingsSlice.reducer,
+};
+
+const TRANSIENT_REDUCERS = {
+  api: baseApi.reducer,
+  lifecycle: lifecycleSlice.reducer,
+};
+
+/** A slice's format version is its highest migration number, or 1 without any. */
+const MIGRATIONS_BY_SLICE: Record<string, MigrationManifest> = {};
+
+type Reducers = typeof PERSISTED_REDUCERS & typeof TRANSIENT_REDUCERS;
+export type RootState = {[Name in keyof Reducers]: ReturnType<Reducers[Name]>};
+
+export function createRootReducer(storage: Storage): Reducer<RootState> {
+  const reducers: Record<string, Reducer> = {...TRANSIENT_REDUCERS};
+  for (const [key, reducer] of Object.entries<Reducer>(PERSISTED_REDUCERS)) {
+    const migrations = MIGRATIONS_BY_SLICE[key] ?? {};
+    reducers[key] = persistReducer(
+      {
+        key,
+        storage,
+        version: Math.max(1, ...Object.keys(migrations).map(Number)),
+        migrate: createMigrate(migrations),
+        // With a timeout, a slow read would be replaced by the initial state.
+        timeout: 0,
+      },
+      reducer,
+    );
+  }
+  return combineReducers(reducers as Reducers);
+}

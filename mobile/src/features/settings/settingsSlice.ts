@@ -1,0 +1,16 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {DEFAULT_SETTINGS, type Settings} from '@voltagora/domain';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged(state, action: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+  selectors: {selectSettings: state => state},
+});
+
+export const {settingsChanged} = settingsSlice.actions;
+export const {selectSettings} = settingsSlice.selectors;

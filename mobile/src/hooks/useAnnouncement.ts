@@ -1,0 +1,11 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform} from 'react-native';
+
+/** Has VoiceOver speak `message` when it changes. Other platforms read the element's `aria-live`, which iOS lacks. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}

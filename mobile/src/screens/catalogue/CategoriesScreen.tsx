@@ -1,0 +1,12 @@
+import type {ReactNode} from 'react';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+
+// TODO: not built yet.
+export function CategoriesScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Catalogue" leading={null} />
+    </Screen>
+  );
+}

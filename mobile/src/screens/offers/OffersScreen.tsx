@@ -1,0 +1,12 @@
+import type {ReactNode} from 'react';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+
+// TODO: not built yet.
+export function OffersScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader title="Offers" />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {DEVICE_TOKEN_HEADER} from '@voltagora/domain';
+import type {AppServices} from '../runtime';
+import type {HttpRequest} from './httpClient';
+
+export interface ApiRequest extends HttpRequest {
+  /** `customer` sends the Bearer token. `device` sends the device token, and the Bearer token when signed in. */
+  auth?: 'customer' | 'device';
+}
+
+const sendApiRequest: BaseQueryFn<ApiRequest> = async (
+  {auth, ...request},
+  {extra, signal},
+) => {
+  const {sendRequest, sessionTokens, deviceTokens} = extra as AppServices;
+  const sendWithHeaders = async (
+    headers: Record<string, string>,
+  ): Promise<unknown> =>
+    sendRequest({
+      ...request,
+      signal,
+      headers: {
+        ...request.headers,
+        ...headers,
+        ...(auth === 'device' && {
+          [DEVICE_TOKEN_HEADER]: await deviceTokens.getToken(),
+        }),
+      },
+    });
+  try {
+    const isAuthorized =
+      auth === 'customer' || (auth === 'device' && sessionTokens.hasSession());
+    const data = await (isAuthorized
+      ? sessionTokens.runAuthorized(sendWithHeaders)
+      : sendWithHeaders({}));
+    return {data: data ?? null};
+  } catch (error) {
+    return {error};
+  }
+};
+
+/** Each `<area>Api.ts` injects its endpoints here. `unwrap()` rejects with the ApiError. */
+export const baseApi = createApi({
+  baseQuery: sendApiRequest,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
