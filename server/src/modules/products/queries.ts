@@ -1,0 +1,65 @@
+import {normalizeBarcode, normalizeProductCode} from '@voltagora/domain';
+import {and, not} from 'drizzle-orm';
+import {isAnyOf, splitIntoBatches} from '../../db/batches';
+import type {QueryExecutor} from '../../db/database';
+import {selectEffectivePriceCents} from '../prices/effectivePrice';
+import {productBarcodes, products, type ProductRow} from './tables';
+
+export type PricedProduct = Pick<
+  ProductRow,
+  'id' | 'code' | 'name' | 'onlineAvailable' | 'stockStatus'
+> & {
+  effectivePriceCents: number;
+};
+
+/** Returns the products of `ids` by id, without deleted ones. */
+export async function findPricedProducts(
+  executor: QueryExecutor,
+  ids: readonly string[],
+  now: Date,
+): Promise<Map<string, PricedProduct>> {
+  const rows = await executor
+    .select({
+      id: products.id,
+      code: products.code,
+      name: products.name,
+      onlineAvailable: products.onlineAvailable,
+      stockStatus: products.stockStatus,
+      effectivePriceCents: selectEffectivePriceCents(now),
+    })
+    .from(products)
+    .where(and(isAnyOf(products.id, ids), not(products.isDeleted)));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** Returns the rows of `codes`, tombstones included, keyed by `normalizeProductCode`. */
+export async function findProductsByCodes(
+  executor: QueryExecutor,
+  codes: readonly string[],
+): Promise<Map<string, ProductRow>> {
+  const rowsByCodeKey = new Map<string, ProductRow>();
+  for (const batch of splitIntoBatches(codes)) {
+    const rows = await executor
+      .select()
+      .from(products)
+      .where(isAnyOf(products.codeKey, batch.map(normalizeProductCode)));
+    rows.forEach(row => rowsByCodeKey.set(row.codeKey, row));
+  }
+  return rowsByCodeKey;
+}
+
+/** Returns the id of the product that has each of `barcodes`, keyed by `normalizeBarcode`. */
+export async function findBarcodeOwners(
+  executor: QueryExecutor,
+  barcodes: readonly string[],
+): Promise<Map<string, string>> {
+  const productIdsByKey = new Map<string, string>();
+  for (const batch of splitIntoBatches(barcodes)) {
+    const rows = await executor
+      .select()
+      .from(productBarcodes)
+      .where(isAnyOf(productBarcodes.barcodeKey, batch.map(normalizeBarcode)));
+    rows.forEach(row => productIdsByKey.set(row.barcodeKey, row.productId));
+  }
+  return productIdsByKey;
+}

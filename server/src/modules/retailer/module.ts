@@ -1,0 +1,4 @@
+import type {ServerModule} from '../serverModule';
+import {retailerRoutes} from './routes';
+
+export const retailerModule: ServerModule = {routes: retailerRoutes};

@@ -1,0 +1,56 @@
+import type {ServerContext} from '../context';
+import {generateId} from '../db/ids';
+import {writeCatalogue} from '../modules/catalogue/writeCatalogue';
+import {ensureCategoryPaths} from '../modules/categories/paths';
+import {
+  upsertProducts,
+  type ProductRecord,
+} from '../modules/products/upsertProducts';
+
+/** Returns an orderable product that costs €100.00 unless `overrides` says otherwise. */
+export function buildProduct(
+  overrides: Partial<ProductRecord> & Pick<ProductRecord, 'categoryId'>,
+): ProductRecord {
+  const id = generateId();
+  return {
+    id,
+    code: `SKU-${id}`,
+    barcodes: [],
+    name: `Product ${id}`,
+    priceCents: 10_000,
+    oldPriceCents: null,
+    onlineAvailable: true,
+    stockStatus: 'in_stock',
+    imageUrls: [],
+    pdfUrl: null,
+    specs: {},
+    relatedIds: [],
+    alternativeIds: [],
+    isTop: false,
+    isNew: false,
+    ...overrides,
+  };
+}
+
+/** Stores one product for each of `overridesList`; an existing `id` replaces that product. */
+export function saveProducts(
+  context: ServerContext,
+  overridesList: readonly Partial<ProductRecord>[],
+): Promise<ProductRecord[]> {
+  return writeCatalogue(context, async write => {
+    const [categoryId] = await ensureCategoryPaths(write, [['Fixtures']]);
+    const records = overridesList.map(overrides =>
+      buildProduct({categoryId: categoryId!, ...overrides}),
+    );
+    await upsertProducts(write, records);
+    return records;
+  });
+}
+
+export async function saveProduct(
+  context: ServerContext,
+  overrides: Partial<ProductRecord> = {},
+): Promise<ProductRecord> {
+  const [record] = await saveProducts(context, [overrides]);
+  return record!;
+}
