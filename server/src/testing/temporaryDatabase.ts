@@ -35,11 +35,13 @@ export function terminateConnections(databaseName: string): Promise<void> {
     where datname = '${databaseName}' and usename = current_user`);
 }
 
-/** Creates an empty database on the server of DATABASE_URL. The role needs CREATEDB. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Copies `templateName` on the server of DATABASE_URL. The role needs CREATEDB. */
+export async function createTemporaryDatabase(
+  templateName = 'template0',
+): Promise<TemporaryDatabase> {
   const name = `voltagora_test_${randomBytes(6).toString('hex')}`;
   await runMaintenanceStatement(
-    `create database ${name} template template0 encoding 'UTF8'`,
+    `create database ${name} template ${templateName} encoding 'UTF8'`,
   );
   return {
     name,
