@@ -8,5 +8,6 @@
   </head>
   <body>
     <div id="panel"></div>
+    <script type="module" src="./panelEntry.tsx"></script>
   </body>
 </html>

@@ -1,0 +1,41 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import {chromium} from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.flatMap(name =>
+      directories.map(directory => path.join(directory, name)),
+    ).find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH; install it or set CHROMIUM_PATH to its executable',
+    );
+  }
+  return executablePath;
+}
+
+/** `cameraVideoPath` is a Y4M file that replaces the webcam. Without it, pages get no camera. */
+export function launchChromium(cameraVideoPath?: string) {
+  const cameraArguments = cameraVideoPath
+    ? [
+        '--use-fake-ui-for-media-stream',
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraVideoPath}`,
+      ]
+    : ['--deny-permission-prompts'];
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--no-proxy-server',
+      '--host-resolver-rules=MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--disable-gpu',
+      ...cameraArguments,
+    ],
+  });
+}
