@@ -114,10 +114,18 @@ export interface CatalogueReader {
   getNewsletterIssues(): Promise<readonly NewsletterIssue[]>;
 }
 
-/** Used only by `sync/`, which serializes the calls. */
+/** Used only by `sync/`. A write that rejects changes nothing that a reader can see. */
 export interface CatalogueWriter {
+  /** Returns the next request; both fields are null when a full download is needed. */
   getSyncCursor(): SyncCursor;
-  applySyncPage(page: CataloguePage): Promise<void>;
+  /** Returns the number of products in the stored pages of the current response. */
+  getReceivedCount(): number;
+  /** Calls `listener` when a shard proves unreadable, after which only a full download is stored. */
+  subscribeToCorruption(listener: () => void): Unsubscribe;
+  /** Stores `page` and its cursor atomically. `request` defaults to `getSyncCursor()`. */
+  applySyncPage(page: CataloguePage, request?: SyncCursor): Promise<void>;
+  /** After the last page: deletes what a full download omitted, and stores the indexes and the time. */
+  completeSync(): Promise<void>;
   /** Stores `lookup` and deletes each of `requestedIds` that it omits. */
   applyProductLookup(
     lookup: ProductLookup,
@@ -125,4 +133,7 @@ export interface CatalogueWriter {
   ): Promise<void>;
 }
 
-export type CatalogueRepository = CatalogueReader & CatalogueWriter;
+export interface CatalogueRepository extends CatalogueReader, CatalogueWriter {
+  /** Stops the offer expiry timer, and resolves when the queued writes have ended. */
+  close(): Promise<void>;
+}

@@ -32,6 +32,8 @@ export interface CatalogueSyncOptions {
   repository: CatalogueRepository;
   remote: CatalogueRemote;
   getConditions(): SyncConditions;
+  /** The clock that the repository was opened with. */
+  getNowMs?: () => number;
 }
 
 export interface CatalogueSync {
