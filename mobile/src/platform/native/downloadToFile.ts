@@ -1,0 +1,76 @@
+import {downloadFile, stopDownload} from '@dr.pogodin/react-native-fs';
+import type {DownloadRequest} from '../storagePorts';
+
+const PROGRESS_INTERVAL_MS = 100;
+// Android applies no read timeout after a redirect.
+const IDLE_TIMEOUT_MS = 20_000;
+
+/** Implements `FileSystem.downloadFile` for an absolute `path` whose directory exists. */
+export async function downloadToFile({
+  url,
+  path,
+  headers,
+  signal,
+  onProgress,
+}: DownloadRequest): Promise<{status: number}> {
+  if (signal.aborted) {
+    throw new Error('Download was aborted');
+  }
+  // On iOS the job's own promise stays pending after a resumable failure or a stop.
+  let interruptDownload: (reason: string) => void;
+  const interruption = new Promise<never>((_resolve, reject) => {
+    interruptDownload = reason => reject(new Error(`Download was ${reason}`));
+  });
+  const handleAbort = (): void => interruptDownload('aborted');
+  let isSettled = false;
+  let totalBytes: number | null = null;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartIdleTimer(): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(
+      () => interruptDownload(`idle for ${IDLE_TIMEOUT_MS} ms`),
+      IDLE_TIMEOUT_MS,
+    );
+  }
+
+  function reportProgress(receivedBytes: number, contentLength: number): void {
+    if (!isSettled) {
+      totalBytes = contentLength > 0 ? contentLength : null;
+      restartIdleTimer();
+      onProgress(receivedBytes, totalBytes);
+    }
+  }
+
+  const job = downloadFile({
+    fromUrl: url,
+    toFile: path,
+    headers,
+    cacheable: false,
+    progressInterval: PROGRESS_INTERVAL_MS,
+    begin: event => reportProgress(0, event.contentLength),
+    progress: event => reportProgress(event.bytesWritten, event.contentLength),
+    resumable: () => interruptDownload('interrupted'),
+  });
+  signal.addEventListener('abort', handleAbort);
+  restartIdleTimer();
+  try {
+    const {statusCode, bytesWritten} = await Promise.race([
+      job.promise,
+      interruption,
+    ]);
+    if (statusCode === 200 && bytesWritten < (totalBytes ?? 0)) {
+      throw new Error(
+        `Download ended at ${bytesWritten} of ${totalBytes} bytes`,
+      );
+    }
+    return {status: statusCode};
+  } catch (error) {
+    stopDownload(job.jobId);
+    throw error;
+  } finally {
+    isSettled = true;
+    clearTimeout(idleTimer);
+    signal.removeEventListener('abort', handleAbort);
+  }
+}
