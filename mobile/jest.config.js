@@ -19,7 +19,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 /** @type {import('jest').Config} */
 module.exports = {
   preset: 'jest-expo',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/scripts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',

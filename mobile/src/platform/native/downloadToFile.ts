@@ -1,18 +1,20 @@
-import {downloadFile, stopDownload} from '@dr.pogodin/react-native-fs';
+import type * as NativeFileSystem from '@dr.pogodin/react-native-fs';
 import type {DownloadRequest} from '../storagePorts';
 
 const PROGRESS_INTERVAL_MS = 100;
 // Android applies no read timeout after a redirect.
 const IDLE_TIMEOUT_MS = 20_000;
 
+type Downloader = Pick<
+  typeof NativeFileSystem,
+  'downloadFile' | 'stopDownload'
+>;
+
 /** Implements `FileSystem.downloadFile` for an absolute `path` whose directory exists. */
-export async function downloadToFile({
-  url,
-  path,
-  headers,
-  signal,
-  onProgress,
-}: DownloadRequest): Promise<{status: number}> {
+export async function downloadToFile(
+  {url, path, headers, signal, onProgress}: DownloadRequest,
+  {downloadFile, stopDownload}: Downloader,
+): Promise<{status: number}> {
   if (signal.aborted) {
     throw new Error('Download was aborted');
   }

@@ -1,10 +1,12 @@
 import {
   DocumentDirectoryPath,
+  downloadFile,
   exists,
   mkdir,
   moveFile,
   read,
   readFile,
+  stopDownload,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -47,6 +49,9 @@ export const fileSystem: FileSystem = {
   removePath,
   async downloadFile(request) {
     await createParentDirectory(request.path);
-    return downloadToFile({...request, path: resolvePath(request.path)});
+    return downloadToFile(
+      {...request, path: resolvePath(request.path)},
+      {downloadFile, stopDownload},
+    );
   },
 };
