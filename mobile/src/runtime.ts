@@ -16,6 +16,7 @@ import {
 } from './services/deviceToken';
 import {removeStaleSecrets} from './services/firstRun';
 import {createHttpClient, type SendRequest} from './services/httpClient';
+import {RevocationQueue} from './services/RevocationQueue';
 import {SessionTokens} from './services/SessionTokens';
 import {StateStorage, type StorageFailure} from './services/StateStorage';
 import {createToasts, type Toasts} from './services/toasts';
@@ -28,6 +29,7 @@ export interface AppServices {
   platform: PlatformServices;
   sendRequest: SendRequest;
   sessionTokens: SessionTokens;
+  revocations: RevocationQueue;
   deviceTokens: DeviceTokenStore;
   pushGateway: PushGateway;
   catalogue: CatalogueReader;
@@ -77,6 +79,7 @@ async function createInstance(
     platform,
     sendRequest,
     sessionTokens: new SessionTokens(sendRequest, platform),
+    revocations: new RevocationQueue(sendRequest, secureStorage),
     deviceTokens,
     pushGateway: platform.createPushGateway({
       apiUrl: config.apiUrl,

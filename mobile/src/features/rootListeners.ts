@@ -1,7 +1,15 @@
 import type {StartListening} from '../store';
+import {addAccountListeners} from './account/accountListeners';
+import {addBasketListeners} from './basket/basketListeners';
+import {addCheckoutListeners} from './checkout/checkoutListeners';
 import {addLifecycleListeners} from './lifecycle/lifecycleListeners';
+import {addOrdersListeners} from './orders/ordersListeners';
 
 /** Called after rehydration, so no listener mistakes restored state for a change. */
 export function addFeatureListeners(startListening: StartListening): void {
+  addAccountListeners(startListening);
   addLifecycleListeners(startListening);
+  addBasketListeners(startListening);
+  addCheckoutListeners(startListening);
+  addOrdersListeners(startListening);
 }

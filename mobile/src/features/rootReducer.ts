@@ -4,19 +4,25 @@ import {
   persistReducer,
   type MigrationManifest,
   type Storage,
+  type PersistConfig,
 } from 'redux-persist';
 import {baseApi} from '../services/baseApi';
 import {accountSlice} from './account/accountSlice';
 import {basketSlice} from './basket/basketSlice';
+import {checkoutSlice} from './checkout/checkoutSlice';
 import {favouritesSlice} from './favourites/favouritesSlice';
 import {lifecycleSlice} from './lifecycle/lifecycleSlice';
+import {ordersSlice} from './orders/ordersSlice';
+import {ordersTransform} from './orders/ordersStorage';
 import {settingsSlice} from './settings/settingsSlice';
 
 /** Each of these is stored under its own key, `persist:<name>`. */
 const PERSISTED_REDUCERS = {
   account: accountSlice.reducer,
   basket: basketSlice.reducer,
+  checkout: checkoutSlice.reducer,
   favourites: favouritesSlice.reducer,
+  orders: ordersSlice.reducer,
   settings: settingsSlice.reducer,
 };
 
@@ -27,6 +33,11 @@ const TRANSIENT_REDUCERS = {
 
 /** A slice's format version is its highest migration number, or 1 without any. */
 const MIGRATIONS_BY_SLICE: Record<string, MigrationManifest> = {};
+
+const TRANSFORMS_BY_SLICE: Record<
+  string,
+  PersistConfig<unknown>['transforms']
+> = {orders: [ordersTransform]};
 
 type Reducers = typeof PERSISTED_REDUCERS & typeof TRANSIENT_REDUCERS;
 export type RootState = {[Name in keyof Reducers]: ReturnType<Reducers[Name]>};
@@ -41,6 +52,7 @@ export function createRootReducer(storage: Storage): Reducer<RootState> {
         storage,
         version: Math.max(1, ...Object.keys(migrations).map(Number)),
         migrate: createMigrate(migrations),
+        transforms: TRANSFORMS_BY_SLICE[key],
         // With a timeout, a slow read would be replaced by the initial state.
         timeout: 0,
       },

@@ -6,7 +6,7 @@ import {CountBadge} from '../components/CountBadge';
 import {Icon, type IconName} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
 import {useTheme} from '../context/ThemeContext';
-import {selectBasketItemCount} from '../features/basket/basketSlice';
+import {selectBasketItemCount} from '../features/basket/basketSelectors';
 import {useAppSelector} from '../hooks/useAppStore';
 import {RADII} from '../theme';
 import {formatCount} from '../utils/formatting';

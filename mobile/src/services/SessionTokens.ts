@@ -1,4 +1,5 @@
 import {sessionSchema, type Session} from '@voltagora/domain';
+import {Mutex} from 'async-mutex';
 import type {PlatformServices} from '../platform';
 import {createEmitter} from '../utils/emitter';
 import {ApiError, hasErrorCode} from './apiError';
@@ -20,6 +21,7 @@ type SessionPlatform = Pick<
 /** Holds the customer's tokens in memory, and the refresh token of a persistent session in the keychain. */
 export class SessionTokens {
   private state: SessionState | null = null;
+  private readonly keychainMutex = new Mutex();
   private readonly expirations = createEmitter();
   /** Reports that the server rejected the refresh token. A network failure is never reported. */
   readonly onExpired = this.expirations.subscribe;
@@ -155,14 +157,18 @@ export class SessionTokens {
     return state.refreshToken;
   }
 
+  // Writes run in sequence, so a rotation cannot finish after the removal of a sign-out.
   // A keychain failure leaves the session usable until the app closes.
-  private async writeKeychain(): Promise<void> {
+  private writeKeychain(): Promise<void> {
     const {secureStorage, crashReporter} = this.platform;
-    const refreshToken = this.state?.isPersistent && this.state.refreshToken;
-    await (
-      refreshToken
-        ? secureStorage.setSecret('refreshToken', refreshToken)
-        : secureStorage.removeSecret('refreshToken')
-    ).catch(error => crashReporter.reportError(error));
+    return this.keychainMutex
+      .runExclusive(() => {
+        const refreshToken =
+          this.state?.isPersistent && this.state.refreshToken;
+        return refreshToken
+          ? secureStorage.setSecret('refreshToken', refreshToken)
+          : secureStorage.removeSecret('refreshToken');
+      })
+      .catch(error => crashReporter.reportError(error));
   }
 }

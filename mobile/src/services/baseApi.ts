@@ -45,3 +45,6 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** Options for a mutation started outside a component, whose result would otherwise stay in the store. */
+export const UNTRACKED = {track: false};
