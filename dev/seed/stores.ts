@@ -1,7 +1,7 @@
 import type {Store, StoreType} from '@voltagora/domain';
 import {createStorefrontSvg} from './illustrations/storefront';
 import type {Scenery} from './illustrations/scenery';
-import {getImageUrl, type DemoImage} from './media/mediaUrls';
+import {getImageUrl} from './media/mediaUrls';
 
 type StoreRow = readonly [
   type: StoreType,
@@ -41,16 +41,13 @@ const OPENING_HOURS: Record<StoreType, string> = {
 };
 
 function getStoreImage(
-  [type, name, , , , , , scenery]: StoreRow,
+  [type, , , , , , , scenery]: StoreRow,
   index: number,
-): DemoImage {
-  return {
-    key: name,
-    createSvg: () => createStorefrontSvg(type, scenery, index),
-  };
+): string {
+  return createStorefrontSvg(type, scenery, index);
 }
 
-export const STORE_IMAGES: readonly DemoImage[] = STORE_ROWS.map(getStoreImage);
+export const STORE_IMAGES: readonly string[] = STORE_ROWS.map(getStoreImage);
 
 export const DEMO_STORES: readonly Store[] = STORE_ROWS.map((row, index) => {
   const [type, name, address, city, lat, lng, phone] = row;

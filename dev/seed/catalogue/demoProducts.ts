@@ -1,7 +1,6 @@
 import assert from 'node:assert';
 import {createProductSvg} from '../illustrations/paints';
 import {KNOWN_PRODUCTS, type KnownProduct} from '../knownProducts';
-import type {DemoImage} from '../media/mediaUrls';
 import {deriveInteger} from '../random';
 import {expandProductRange, type ProductVariant} from './productRange';
 import {COMPUTING_RANGES} from './ranges/computing';
@@ -47,16 +46,11 @@ export function getDemoProduct(name: string): DemoProduct {
   return product;
 }
 
-/** Returns the gallery of a product. Products of one range and colour share their images. */
-export function listProductImages({range, colour}: DemoProduct): DemoImage[] {
-  return range.illustration.map((view, viewIndex) => ({
-    key: `${range.categoryPath}/${colour}/${viewIndex}`,
-    createSvg: () => createProductSvg(view, colour),
-  }));
+/** Returns the gallery as SVG documents. Products of one range and colour share their images. */
+export function listProductImages({range, colour}: DemoProduct): string[] {
+  return range.illustration.map(view => createProductSvg(view, colour));
 }
 
-export function getMainImage(product: DemoProduct): DemoImage {
-  const [image] = listProductImages(product);
-  assert(image);
-  return image;
+export function getMainImage({range, colour}: DemoProduct): string {
+  return createProductSvg(range.illustration[0], colour);
 }

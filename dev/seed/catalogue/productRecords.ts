@@ -129,7 +129,7 @@ export function buildProductRecord(
     oldPriceCents: getOldPriceCents(product),
     ...getAvailability(product),
     imageUrls: listProductImages(product).map(image => getImageUrl(image)),
-    pdfUrl: hasDatasheet(product) ? getDatasheetUrl(code) : null,
+    pdfUrl: hasDatasheet(product) ? getDatasheetUrl(product) : null,
     relatedIds: hasLinks ? listRelatedIds(product) : [],
     alternativeIds: hasLinks ? listAlternativeIds(product) : [],
     createdAt: subtractDays(now, ageDays),

@@ -1,25 +1,25 @@
 import {createHash} from 'node:crypto';
-import {formatImageFileName, type ImageSize} from '@voltagora/domain';
+import {
+  formatImageFileName,
+  type ImageSize,
+  type Product,
+} from '@voltagora/domain';
 import {MEDIA_PATH_PREFIX} from '../../../server/src/modules/media/urls';
 
-// A file is named after its key and not, like an upload, after its bytes. Files written again
-// by another version of the encoder therefore still match the URLs in a seeded database.
-function hashKey(key: string): string {
-  return createHash('sha256').update(key).digest('hex').slice(0, 32);
+// A file is named after its source and not, like an upload, after its bytes. Its URL is then
+// known without rendering it, and does not depend on the version of the encoder.
+function hashSource(source: string): string {
+  return createHash('sha256').update(source).digest('hex').slice(0, 32);
 }
 
-export interface DemoImage {
-  key: string;
-  createSvg(): string;
+export function getImageUrl(svg: string, size: ImageSize = 'detail'): string {
+  return MEDIA_PATH_PREFIX + formatImageFileName(hashSource(svg), size);
 }
 
-export function getImageUrl(
-  {key}: DemoImage,
-  size: ImageSize = 'detail',
-): string {
-  return MEDIA_PATH_PREFIX + formatImageFileName(hashKey(key), size);
-}
-
-export function getDatasheetUrl(productCode: string): string {
-  return `${MEDIA_PATH_PREFIX}${hashKey(productCode)}.pdf`;
+export function getDatasheetUrl({
+  code,
+  name,
+  specs,
+}: Pick<Product, 'code' | 'name' | 'specs'>): string {
+  return `${MEDIA_PATH_PREFIX}${hashSource(JSON.stringify([code, name, specs]))}.pdf`;
 }

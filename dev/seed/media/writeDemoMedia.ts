@@ -1,77 +1,113 @@
-import {mkdir, writeFile} from 'node:fs/promises';
+import {randomUUID} from 'node:crypto';
+import {existsSync} from 'node:fs';
+import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {availableParallelism} from 'node:os';
 import {basename, join} from 'node:path';
+import {Readable} from 'node:stream';
 import type {ImageSize} from '@voltagora/domain';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import {
   DEMO_PRODUCTS,
-  getMainImage,
   listProductImages,
+  type DemoProduct,
 } from '../catalogue/demoProducts';
 import {hasDatasheet} from '../catalogue/productRecords';
 import {STORE_IMAGES} from '../stores';
 import {PICTURE_BACKGROUND, renderDatasheet} from './datasheet';
-import {getDatasheetUrl, getImageUrl, type DemoImage} from './mediaUrls';
+import {getDatasheetUrl, getImageUrl} from './mediaUrls';
 
-type ImageWidths = Record<ImageSize, number>;
-
-const PRODUCT_IMAGE_WIDTHS: ImageWidths = {list: 360, detail: 720};
-const STORE_IMAGE_WIDTHS: ImageWidths = {list: 480, detail: 1120};
-const DATASHEET_PICTURE_WIDTH = 540;
-
-function removeDuplicateImages(images: DemoImage[]): DemoImage[] {
-  return [...new Map(images.map(image => [image.key, image])).values()];
+/** One drawing, and the files that are made from it. */
+interface MediaSource {
+  svg: string;
+  widths: Record<ImageSize, number>;
+  datasheetProducts: DemoProduct[];
 }
 
-async function writeImage(
+const IMAGE_SIZES = ['list', 'detail'] as const;
+const PRODUCT_IMAGE_WIDTHS = {list: 320, detail: 640};
+const STORE_IMAGE_WIDTHS = {list: 480, detail: 1120};
+
+function listMediaSources(): MediaSource[] {
+  const sourcesBySvg = new Map<string, MediaSource>(
+    STORE_IMAGES.map(svg => [
+      svg,
+      {svg, widths: STORE_IMAGE_WIDTHS, datasheetProducts: []},
+    ]),
+  );
+  for (const product of DEMO_PRODUCTS) {
+    listProductImages(product).forEach((svg, viewIndex) => {
+      const source = sourcesBySvg.get(svg) ?? {
+        svg,
+        widths: PRODUCT_IMAGE_WIDTHS,
+        datasheetProducts: [],
+      };
+      if (viewIndex === 0 && hasDatasheet(product)) {
+        source.datasheetProducts.push(product);
+      }
+      sourcesBySvg.set(svg, source);
+    });
+  }
+  return [...sourcesBySvg.values()];
+}
+
+// The rename is atomic, so an interrupted run leaves no truncated file for the next to skip.
+async function writeMediaFile(
   directory: string,
-  image: DemoImage,
-  widths: ImageWidths,
+  url: string,
+  content: Buffer,
 ): Promise<void> {
-  const svg = Buffer.from(image.createSvg());
-  for (const size of ['list', 'detail'] as const) {
-    await sharp(svg)
+  const temporaryPath = join(directory, `${randomUUID()}.tmp`);
+  await writeFile(temporaryPath, content);
+  await rename(temporaryPath, join(directory, basename(url)));
+}
+
+async function writeSourceFiles(
+  directory: string,
+  {svg, widths, datasheetProducts}: MediaSource,
+): Promise<void> {
+  const urls = [
+    ...IMAGE_SIZES.map(size => getImageUrl(svg, size)),
+    ...datasheetProducts.map(getDatasheetUrl),
+  ];
+  if (urls.every(url => existsSync(join(directory, basename(url))))) {
+    return;
+  }
+  const {data, info} = await sharp(Buffer.from(svg))
+    .resize(widths.detail)
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  const raw = {width: info.width, height: info.height, channels: info.channels};
+  const openBitmap = (): Sharp => sharp(data, {raw});
+  for (const size of IMAGE_SIZES) {
+    const image = await openBitmap()
       .resize(widths[size])
       .webp({quality: 88, effort: 0})
-      .toFile(join(directory, basename(getImageUrl(image, size))));
+      .toBuffer();
+    await writeMediaFile(directory, getImageUrl(svg, size), image);
+  }
+  let picture: Buffer | undefined;
+  for (const product of datasheetProducts) {
+    picture ??= await openBitmap()
+      .flatten({background: PICTURE_BACKGROUND})
+      .jpeg({quality: 88})
+      .toBuffer();
+    await writeMediaFile(
+      directory,
+      getDatasheetUrl(product),
+      await renderDatasheet(product, picture),
+    );
   }
 }
 
-/** Writes the datasheet of each product whose main image is `image`. */
-async function writeDatasheets(
-  directory: string,
-  image: DemoImage,
-): Promise<void> {
-  const picture = await sharp(Buffer.from(image.createSvg()))
-    .resize(DATASHEET_PICTURE_WIDTH)
-    .flatten({background: PICTURE_BACKGROUND})
-    .jpeg({quality: 90})
-    .toBuffer();
-  for (const product of DEMO_PRODUCTS) {
-    if (getMainImage(product).key === image.key) {
-      await writeFile(
-        join(directory, basename(getDatasheetUrl(product.code))),
-        await renderDatasheet(product, picture),
-      );
-    }
-  }
-}
-
-/** Writes every image and datasheet that the seeded rows name. It needs no database. */
+/** Writes each image and datasheet of the demo shop that is missing. It needs no database. */
 export async function writeDemoMedia({
   config: {mediaDirectory},
 }: {
   config: {mediaDirectory: string};
 }): Promise<void> {
   await mkdir(mediaDirectory, {recursive: true});
-  await Promise.all([
-    ...removeDuplicateImages(
-      DEMO_PRODUCTS.filter(hasDatasheet).map(getMainImage),
-    ).map(image => writeDatasheets(mediaDirectory, image)),
-    ...removeDuplicateImages(DEMO_PRODUCTS.flatMap(listProductImages)).map(
-      image => writeImage(mediaDirectory, image, PRODUCT_IMAGE_WIDTHS),
-    ),
-    ...STORE_IMAGES.map(image =>
-      writeImage(mediaDirectory, image, STORE_IMAGE_WIDTHS),
-    ),
-  ]);
+  await Readable.from(listMediaSources()).forEach(
+    source => writeSourceFiles(mediaDirectory, source),
+    {concurrency: availableParallelism()},
+  );
 }
