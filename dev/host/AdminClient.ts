@@ -103,20 +103,13 @@ export class AdminClient {
     return orderPageSchema.parse(page).orders;
   }
 
-  /** With `trackingNumber`, the order ships with the first courier. */
+  /** With `trackingNumber`, the order ships with the default courier. */
   async setOrderStatus(
     orderId: string,
     status: OrderStatus,
     trackingNumber?: string,
   ): Promise<Order> {
-    const {couriers} = await this.sendRequest<{couriers: {id: string}[]}>(
-      'GET',
-      '/admin/couriers',
-    );
-    const body = {
-      status,
-      ...(trackingNumber && {trackingNumber, courierId: couriers[0]?.id}),
-    };
+    const body = {status, trackingNumber};
     const path = `/admin/orders/${orderId}/status`;
     return orderSchema.parse(await this.sendRequest('POST', path, body));
   }

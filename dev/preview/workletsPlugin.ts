@@ -2,7 +2,7 @@ import {transformAsync} from '@babel/core';
 import type {Plugin} from 'vite';
 
 const WORKLET_MODULE_PATTERN =
-  /\/(react-native-(reanimated|gesture-handler|worklets)|mobile\/src)\/.*\.[jt]sx?$/;
+  /\/(react-native-(reanimated|gesture-handler|worklets|zoom-toolkit)|mobile\/src)\/.*\.[jt]sx?$/;
 // Babel is the slowest step of a build, so it skips files that cannot hold a worklet.
 const WORKLET_CODE_PATTERN =
   /['"]worklet['"]|react-native-(reanimated|gesture-handler)['"]|use(Animated\w+|DerivedValue)\(/;

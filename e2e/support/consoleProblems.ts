@@ -10,6 +10,10 @@ const IGNORED_MESSAGES = [
   /^props\.pointerEvents is deprecated/,
   // react-native-notifier asks for the native driver, which a browser lacks.
   /^Animated: `useNativeDriver` is not supported/,
+  // react-native-notifier wraps a toast in a touchable, which the web build renders as a button.
+  // React reports each invalid nesting twice, and only the first report names the components.
+  /^In HTML, .*<NotifierRoot/s,
+  /^<%s> cannot contain a nested/,
   // react-native-svg's web build misspells this attribute for react-native-chart-kit's labels.
   /^Invalid DOM property .* transform-origin/,
   // Reanimated's notice of the reduced motion that openApp emulates.
