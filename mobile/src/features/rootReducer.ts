@@ -10,6 +10,7 @@ import {baseApi} from '../services/baseApi';
 import {accountSlice} from './account/accountSlice';
 import {basketSlice} from './basket/basketSlice';
 import {checkoutSlice} from './checkout/checkoutSlice';
+import {browsingSlice} from './browsing/browsingSlice';
 import {favouritesSlice} from './favourites/favouritesSlice';
 import {lifecycleSlice} from './lifecycle/lifecycleSlice';
 import {ordersSlice} from './orders/ordersSlice';
@@ -21,6 +22,7 @@ const PERSISTED_REDUCERS = {
   account: accountSlice.reducer,
   basket: basketSlice.reducer,
   checkout: checkoutSlice.reducer,
+  browsing: browsingSlice.reducer,
   favourites: favouritesSlice.reducer,
   orders: ordersSlice.reducer,
   settings: settingsSlice.reducer,

@@ -8,7 +8,7 @@ export type TabStackParamList = {
   /** Without `categoryId`, the top-level categories. */
   Categories: {categoryId: string} | undefined;
   ProductList: {source: ProductSource; title: string};
-  Search: {query: string} | undefined;
+  Search: undefined;
   Scan: undefined;
   Basket: undefined;
   More: undefined;

@@ -2,13 +2,17 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import type {PricedProduct} from '../../catalogue/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {RADII} from '../../theme';
 import {Card} from '../Card';
+import {SkeletonBlock} from '../Skeleton';
 import {Touchable} from '../Touchable';
 import {FavouriteButton} from './FavouriteButton';
 import {DiscountBadge} from './ProductBadges';
 import {ProductImage} from './ProductImage';
 import {ProductSummary} from './ProductSummary';
 import {describeProduct} from './productText';
+
+const IMAGE_HEIGHT = 120;
 
 interface ProductCardProps {
   product: PricedProduct;
@@ -42,9 +46,24 @@ export const ProductCard = memo(function ProductCardView({
   );
 });
 
+export function ProductCardSkeleton({
+  style,
+}: Pick<ProductCardProps, 'style'>): ReactNode {
+  return (
+    <Card padding={8} style={[styles.skeleton, style]}>
+      <SkeletonBlock height={IMAGE_HEIGHT} borderRadius={RADII.input} />
+      <SkeletonBlock width="40%" height={10} />
+      <SkeletonBlock height={32} />
+      <SkeletonBlock width="55%" height={18} />
+      <SkeletonBlock width="35%" height={20} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: 8, padding: 12, paddingTop: 8},
-  image: {height: 120, marginHorizontal: -4},
+  image: {height: IMAGE_HEIGHT, marginHorizontal: -4},
+  skeleton: {gap: 9},
   discount: {position: 'absolute', top: 14, left: 14},
   favourite: {position: 'absolute', top: 3, right: 3},
 });

@@ -1,4 +1,3 @@
-import {ApiError} from '../../services/apiError';
 import type {StartListening} from '../../store';
 import {selectSettings} from '../settings/settingsSlice';
 import {
@@ -9,6 +8,7 @@ import {
   stateRestored,
 } from './lifecycleSlice';
 import {listenForChange} from './listenForChange';
+import {reportSyncProblem} from './syncThunks';
 
 export function addLifecycleListeners(startListening: StartListening): void {
   listenForChange(
@@ -33,29 +33,16 @@ export function addLifecycleListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: stateRestored,
-    effect: (_action, {extra: {catalogueSync, toasts}}) => {
-      // Automatic retries repeat a failure; the toast returns only after a success or a manual retry.
+    effect: (_action, {dispatch, extra: {catalogueSync}}) => {
+      // Automatic retries repeat a failure, which is reported once until a sync completes.
       let isFailureReported = false;
       catalogueSync.subscribe(() => {
         const status = catalogueSync.getStatus();
         if (status.phase === 'idle') {
           isFailureReported = false;
-        }
-        if (status.phase !== 'failed' || isFailureReported) {
-          return;
-        }
-        isFailureReported = true;
-        if (status.reason === 'storage') {
-          toasts.showToast({
-            type: 'error',
-            message:
-              'Your phone’s storage is full. Free some space to update the catalogue.',
-          });
-        } else {
-          toasts.showError(new ApiError('network_error'), () => {
-            isFailureReported = false;
-            return catalogueSync.runSync();
-          });
+        } else if (status.phase === 'failed' && !isFailureReported) {
+          isFailureReported = true;
+          dispatch(reportSyncProblem(status));
         }
       });
     },

@@ -1,0 +1,13 @@
+import {useWindowDimensions} from 'react-native';
+
+const MIN_COLUMN_WIDTH = 140;
+const PREFERRED_COLUMN_WIDTH = 180;
+
+/** Returns the columns of a card grid: two on a phone, more on a tablet, one with very large text. */
+export function useColumnCount(): number {
+  const {width, fontScale} = useWindowDimensions();
+  const scaledWidth = width / Math.max(1, fontScale);
+  return scaledWidth < 2 * MIN_COLUMN_WIDTH
+    ? 1
+    : Math.max(2, Math.floor(scaledWidth / PREFERRED_COLUMN_WIDTH));
+}
