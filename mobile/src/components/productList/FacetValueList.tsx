@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {foldText} from '../../catalogue/text';
+import {normalizeText} from '../../catalogue/search/tokenizer';
 import type {Facet} from '../../catalogue/types';
 import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../../theme';
 import {formatCount, formatInteger} from '../../utils/formatting';
@@ -22,7 +22,7 @@ export function FacetValueList({
   onChange,
 }: FilterControlProps & {facet: Facet}): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const searchTerm = foldText(searchText.trim());
+  const searchTerm = normalizeText(searchText.trim());
   const rows = values
     .map(entry => ({
       ...entry,
@@ -31,7 +31,7 @@ export function FacetValueList({
     .filter(
       row =>
         (row.count > 0 || row.isSelected) &&
-        foldText(row.value).includes(searchTerm),
+        normalizeText(row.value).includes(searchTerm),
     );
   return (
     <View style={styles.container}>

@@ -121,3 +121,5 @@ export function CategoriesScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({header: {gap: 10}});
