@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {accountRoutes} from './routes';
 
-export const accountModule: ServerModule = {routes: []};
+export const accountModule: ServerModule = {routes: accountRoutes};

@@ -11,12 +11,17 @@ export interface Customer {
   sessionId: string;
 }
 
+interface AccessTokenClaims extends Customer {
+  /** The session's generation when the token was issued. */
+  generation: number;
+}
+
 export function signAccessToken(
   context: ServerContext,
-  {userId, sessionId}: Customer,
+  {userId, sessionId, generation}: AccessTokenClaims,
 ): Promise<string> {
   const now = context.getNow();
-  return new SignJWT({sid: sessionId})
+  return new SignJWT({sid: sessionId, gen: generation})
     .setProtectedHeader({alg: ALGORITHM})
     .setSubject(userId)
     .setIssuedAt(now)
@@ -28,18 +33,22 @@ export function signAccessToken(
 export async function verifyAccessToken(
   context: ServerContext,
   token: string,
-): Promise<Customer> {
+): Promise<AccessTokenClaims> {
   try {
-    const {payload} = await jwtVerify<{sub: string; sid: string}>(
+    const {payload} = await jwtVerify<{sub: string; sid: string; gen: number}>(
       token,
       Buffer.from(context.config.jwtSecret),
       {
         algorithms: [ALGORITHM],
         currentDate: context.getNow(),
-        requiredClaims: ['sub', 'sid', 'exp'],
+        requiredClaims: ['sub', 'sid', 'gen', 'exp'],
       },
     );
-    return {userId: payload.sub, sessionId: payload.sid};
+    return {
+      userId: payload.sub,
+      sessionId: payload.sid,
+      generation: payload.gen,
+    };
   } catch (error) {
     if (error instanceof errors.JOSEError) {
       throw new ApiError(

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {backupRoutes} from './routes';
 
-export const backupModule: ServerModule = {routes: []};
+export const backupModule: ServerModule = {routes: backupRoutes};

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {basketRoutes} from './routes';
 
-export const basketModule: ServerModule = {routes: []};
+export const basketModule: ServerModule = {routes: basketRoutes};

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {courierRoutes} from './routes';
 
-export const couriersModule: ServerModule = {routes: []};
+export const couriersModule: ServerModule = {routes: courierRoutes};

@@ -1,3 +1,9 @@
 import type {ServerModule} from '../serverModule';
+import {adminOrderRoutes} from './adminRoutes';
+import {sendOrderMailJob} from './orderMail';
+import {orderRoutes} from './routes';
 
-export const ordersModule: ServerModule = {routes: []};
+export const ordersModule: ServerModule = {
+  routes: [...orderRoutes, ...adminOrderRoutes],
+  jobs: [sendOrderMailJob],
+};
