@@ -24,8 +24,10 @@ interface MediaSource {
 }
 
 const IMAGE_SIZES = ['list', 'detail'] as const;
-const PRODUCT_IMAGE_WIDTHS = {list: 320, detail: 640};
+const PRODUCT_IMAGE_WIDTHS = {list: 360, detail: 720};
 const STORE_IMAGE_WIDTHS = {list: 480, detail: 1120};
+// For these drawings, the fastest lossless mode takes a third of the time of the fastest lossy one.
+const WEBP_OPTIONS = {lossless: true, effort: 0, quality: 1};
 
 function listMediaSources(): MediaSource[] {
   const sourcesBySvg = new Map<string, MediaSource>(
@@ -81,7 +83,7 @@ async function writeSourceFiles(
   for (const size of IMAGE_SIZES) {
     const image = await openBitmap()
       .resize(widths[size])
-      .webp({quality: 88, effort: 0})
+      .webp(WEBP_OPTIONS)
       .toBuffer();
     await writeMediaFile(directory, getImageUrl(svg, size), image);
   }
