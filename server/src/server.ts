@@ -11,6 +11,7 @@ import {
 import {migrateDatabase} from './db/migrate';
 import {startJobWorker} from './jobs/worker';
 import {createLogger} from './logger';
+import {startSocketDelivery} from './modules/notifications/socketDelivery';
 import {SERVER_MODULES} from './modules/registry';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -67,10 +68,15 @@ export async function startServer(
     config: {...config, publicUrl: config.publicUrl ?? url},
   });
   httpServer.on('request', createApp(context));
-  const jobWorker = await startJobWorker(context, SERVER_MODULES);
+  const stopSocketDelivery = startSocketDelivery(context, httpServer);
+  const stopJobWorker = startJobWorker(context, SERVER_MODULES);
 
   async function stopServices(): Promise<void> {
-    await Promise.all([closeHttpServer(httpServer), jobWorker.stop()]);
+    await Promise.all([
+      closeHttpServer(httpServer),
+      stopSocketDelivery(),
+      stopJobWorker(),
+    ]);
     await context.pool.end();
   }
 

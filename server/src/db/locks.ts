@@ -4,4 +4,5 @@ export const ADVISORY_LOCK_KEYS = {
   catalogueWrite: 2,
   alertEvaluation: 3,
   jobWorker: 4,
+  accountAlerts: 5,
 } as const;

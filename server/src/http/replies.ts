@@ -19,6 +19,15 @@ export class ContentReply {
   ) {}
 }
 
+/** A file that is sent with support for conditional and range requests. */
+export class FileReply {
+  constructor(
+    readonly directory: string,
+    readonly fileName: string,
+    readonly headers: Record<string, string>,
+  ) {}
+}
+
 export async function sendReply(
   response: Response,
   reply: unknown,
@@ -30,6 +39,11 @@ export async function sendReply(
     } else {
       response.send(reply.content);
     }
+  } else if (reply instanceof FileReply) {
+    response.sendFile(reply.fileName, {
+      root: reply.directory,
+      headers: reply.headers,
+    });
   } else if (reply instanceof JsonReply) {
     response.status(reply.status).json(reply.body);
   } else if (reply === undefined) {

@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 import type {ServerContext} from '../context';
 import type {Customer} from '../modules/auth/accessToken';
-import type {ContentReply, JsonReply} from './replies';
+import type {ContentReply, FileReply, JsonReply} from './replies';
 
 export type RouteAuth = 'none' | 'customer' | 'optionalCustomer' | 'admin';
 
@@ -69,6 +69,7 @@ export interface Route extends RouteContract {
 
 type RouteResult<Response> =
   | ContentReply
+  | FileReply
   | (Response extends z.ZodType
       ? z.input<Response> | JsonReply<z.input<Response>>
       : void);

@@ -1,4 +1,4 @@
-import {idSchema} from '@voltagora/domain';
+import {dateSchema, idSchema} from '@voltagora/domain';
 import {z} from 'zod';
 import {createValidationError} from './ApiError';
 
@@ -7,6 +7,13 @@ const MAX_REPORTED_TEXT_LENGTH = 300;
 
 /** `params` of a route whose path has `:id`. */
 export const idParamsSchema = z.object({id: idSchema});
+
+/** Limits an ISO date to years that PostgreSQL and an ISO instant can hold in any time zone. */
+export const supportedYearCheck = z.refine<string>(
+  date => date.startsWith('2'),
+  'must be in the years 2000 to 2999',
+);
+export const calendarDateSchema = dateSchema.check(supportedYearCheck);
 
 /** Parses `value` or throws 400 `validation_failed`. `rootField` names `value` as a whole. */
 export function parseInput<Schema extends z.ZodType>(

@@ -14,6 +14,13 @@ function mapRequestError(error: Error & {status: unknown}): ApiError | null {
           message: error.message,
         },
       ]);
+    case 404:
+      return new ApiError('not_found', 'the file does not exist');
+    case 412:
+    case 416:
+      return createValidationError([
+        {field: 'headers', message: error.message},
+      ]);
     case 413: {
       const maxBytes = 'limit' in error ? error.limit : undefined;
       return new ApiError(
@@ -67,6 +74,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     response
       .status(status)
+      .set('Cache-Control', 'no-store')
       .type('json')
       .json({error: {code, message, details}});
   };

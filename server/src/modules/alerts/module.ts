@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {alertRoutes} from './routes';
 
-export const alertsModule: ServerModule = {routes: []};
+export const alertsModule: ServerModule = {routes: alertRoutes};

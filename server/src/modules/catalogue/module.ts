@@ -1,3 +1,8 @@
 import type {ServerModule} from '../serverModule';
+import {catalogueRoutes} from './routes';
+import {catalogueScheduleJob} from './schedule';
 
-export const catalogueModule: ServerModule = {routes: []};
+export const catalogueModule: ServerModule = {
+  routes: catalogueRoutes,
+  cronItems: [{job: catalogueScheduleJob, schedule: '* * * * *'}],
+};

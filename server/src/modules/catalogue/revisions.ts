@@ -1,6 +1,7 @@
 import assert from 'node:assert';
-import {desc} from 'drizzle-orm';
+import {desc, inArray} from 'drizzle-orm';
 import type {QueryExecutor} from '../../db/database';
+import {ApiError} from '../../http/ApiError';
 import {catalogueRevisions} from './tables';
 
 export type Revision = typeof catalogueRevisions.$inferSelect;
@@ -18,4 +19,31 @@ export async function getLatestRevision(
     'catalogue_revisions lacks the row that a migration inserts',
   );
   return revision;
+}
+
+/** Returns the revision of the first of `instants`, or throws 410 unless every one was issued. */
+export async function requireIssuedRevisions(
+  executor: QueryExecutor,
+  instants: readonly Date[],
+): Promise<Revision> {
+  const rows = await executor
+    .select()
+    .from(catalogueRevisions)
+    // No revision precedes 1970, and PostgreSQL rejects the year 0.
+    .where(
+      inArray(
+        catalogueRevisions.updatedAt,
+        instants.filter(instant => instant.getTime() > 0),
+      ),
+    );
+  const revisions = instants.map(instant =>
+    rows.find(row => row.updatedAt.getTime() === instant.getTime()),
+  );
+  if (!revisions[0] || revisions.includes(undefined)) {
+    throw new ApiError(
+      'resync_required',
+      'since or cursor names a revision that this database did not issue',
+    );
+  }
+  return revisions[0];
 }

@@ -1,4 +1,5 @@
 import {sql} from 'drizzle-orm';
+import type {Pool} from 'pg';
 import type {ServerConfig} from '../../config';
 import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
@@ -27,6 +28,10 @@ export interface UpsertCounts {
   updatedCount: number;
   unchangedCount: number;
 }
+
+// The writes of one instance wait here rather than on the lock, where each would hold a pooled
+// connection that shoppers need.
+const lastWritesByPool = new WeakMap<Pool, Promise<unknown>>();
 
 async function beginWrite(
   {config, getNow}: ServerContext,
@@ -71,10 +76,15 @@ export function writeCatalogue<Result>(
   context: ServerContext,
   applyChanges: (write: CatalogueWrite) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction(async tx => {
-    const write = await beginWrite(context, tx);
-    const result = await applyChanges(write);
-    await completeWrite(write);
-    return result;
-  });
+  const previousWrite = lastWritesByPool.get(context.pool);
+  const currentWrite = Promise.resolve(previousWrite).then(() =>
+    context.db.transaction(async tx => {
+      const write = await beginWrite(context, tx);
+      const result = await applyChanges(write);
+      await completeWrite(write);
+      return result;
+    }),
+  );
+  lastWritesByPool.set(context.pool, Promise.allSettled([currentWrite]));
+  return currentWrite;
 }

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {categoryRoutes} from './routes';
 
-export const categoriesModule: ServerModule = {routes: []};
+export const categoriesModule: ServerModule = {routes: categoryRoutes};

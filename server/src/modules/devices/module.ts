@@ -1,3 +1,8 @@
 import type {ServerModule} from '../serverModule';
+import {deviceRoutes} from './routes';
+import {deleteUnusedDevices} from './service';
 
-export const devicesModule: ServerModule = {routes: []};
+export const devicesModule: ServerModule = {
+  routes: deviceRoutes,
+  deleteExpiredRows: deleteUnusedDevices,
+};

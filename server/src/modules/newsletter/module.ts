@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {newsletterRoutes} from './routes';
 
-export const newsletterModule: ServerModule = {routes: []};
+export const newsletterModule: ServerModule = {routes: newsletterRoutes};

@@ -7,16 +7,16 @@ import type {PushContent} from './tables';
 export const NOTIFICATION_CHANNEL = 'notifications_queued';
 
 /**
- * Queues one message for each `(device_id, content)` row of the query `messages`. Every instance
- * is signalled when `tx` commits.
+ * Queues one message for each `(device_id, content)` row of the query `messages` and returns
+ * their number. Every instance is signalled when `tx` commits.
  */
 export async function queueMessages(
   tx: Transaction,
   messages: SQL,
   now: Date,
-): Promise<void> {
+): Promise<number> {
   // The row lock skips a device that is being deleted, which would violate the foreign key.
-  await tx.execute(sql`
+  const {rows} = await tx.execute<{messageCount: number}>(sql`
     with queued as (
       insert into notifications (device_id, content, created_at)
       select message.device_id, message.content, ${now}
@@ -25,12 +25,13 @@ export async function queueMessages(
       for key share of recipient
       returning sequence_number
     )
-    select pg_notify(
+    select count(*)::int as "messageCount", pg_notify(
       ${NOTIFICATION_CHANNEL},
       json_build_array(min(sequence_number), max(sequence_number))::text
     )
     from queued
     having count(*) > 0`);
+  return rows[0]?.messageCount ?? 0;
 }
 
 function selectForEnabledDevices(content: PushContent): SQL {
@@ -38,13 +39,13 @@ function selectForEnabledDevices(content: PushContent): SQL {
 }
 
 /** Queues `content` for each device of `userId` that has push enabled. */
-export function queueUserMessage(
+export async function queueUserMessage(
   tx: Transaction,
   userId: string,
   content: PushContent,
   now: Date,
 ): Promise<void> {
-  return queueMessages(
+  await queueMessages(
     tx,
     sql`${selectForEnabledDevices(content)} and ${eq(devices.userId, userId)}`,
     now,
@@ -56,6 +57,6 @@ export function queueBroadcastMessage(
   tx: Transaction,
   content: PushContent,
   now: Date,
-): Promise<void> {
+): Promise<number> {
   return queueMessages(tx, selectForEnabledDevices(content), now);
 }

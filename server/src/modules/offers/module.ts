@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {offerRoutes} from './routes';
 
-export const offersModule: ServerModule = {routes: []};
+export const offersModule: ServerModule = {routes: offerRoutes};

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {priceRoutes} from './routes';
 
-export const pricesModule: ServerModule = {routes: []};
+export const pricesModule: ServerModule = {routes: priceRoutes};

@@ -1,6 +1,9 @@
-import {and, asc, eq, gte, sql} from 'drizzle-orm';
+import {PRICE_HISTORY_DAY_COUNT, type PricePoint} from '@voltagora/domain';
+import {sql, type SQL} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {QueryExecutor, Transaction} from '../../db/database';
+import {subtractDays} from '../../time';
+import {assertProductLive} from '../products/queries';
 import {products} from '../products/tables';
 import {selectEffectivePriceCents} from './effectivePrice';
 import {pricePoints} from './tables';
@@ -27,24 +30,32 @@ export async function recordPricePoints(
   }
 }
 
-/** Returns the points from `start` on, oldest first, beginning with the one in force at `start`. */
-export function listPricePoints(
+/** The condition on `price_points` for the point in force at `start` and every later one. */
+export function matchPricePointsFrom(
+  productId: string | SQL,
+  start: Date | SQL,
+): SQL {
+  return sql`price_points.product_id = ${productId} and price_points.at >= coalesce(
+    (select max(at) from price_points where product_id = ${productId} and at <= ${start}),
+    '-infinity'
+  )`;
+}
+
+/** Returns the effective prices of the history period, oldest first. */
+export async function getPriceHistory(
   executor: QueryExecutor,
   productId: string,
-  start: Date,
-): Promise<{at: Date; priceCents: number}[]> {
-  const firstInstant = sql`coalesce(
-    (select max(at) from price_points where product_id = ${productId} and at <= ${start}),
-    ${start}
-  )`;
-  return executor
-    .select({at: pricePoints.at, priceCents: pricePoints.priceCents})
+  now: Date,
+): Promise<PricePoint[]> {
+  await assertProductLive(executor, productId);
+  const start = subtractDays(now, PRICE_HISTORY_DAY_COUNT);
+  const rows = await executor
+    .select()
     .from(pricePoints)
-    .where(
-      and(
-        eq(pricePoints.productId, productId),
-        gte(pricePoints.at, firstInstant),
-      ),
-    )
-    .orderBy(asc(pricePoints.at));
+    .where(matchPricePointsFrom(productId, start))
+    .orderBy(pricePoints.at);
+  return rows.map(({at, priceCents}) => ({
+    at: (at < start ? start : at).toISOString(),
+    priceCents,
+  }));
 }

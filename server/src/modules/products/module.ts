@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {productRoutes} from './routes';
 
-export const productsModule: ServerModule = {routes: []};
+export const productsModule: ServerModule = {routes: productRoutes};

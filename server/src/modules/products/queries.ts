@@ -1,7 +1,8 @@
 import {normalizeBarcode, normalizeProductCode} from '@voltagora/domain';
-import {and, not} from 'drizzle-orm';
+import {and, eq, not} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {QueryExecutor} from '../../db/database';
+import {ApiError} from '../../http/ApiError';
 import {selectEffectivePriceCents} from '../prices/effectivePrice';
 import {productBarcodes, products, type ProductRow} from './tables';
 
@@ -62,4 +63,26 @@ export async function findBarcodeOwners(
     rows.forEach(row => productIdsByKey.set(row.barcodeKey, row.productId));
   }
   return productIdsByKey;
+}
+
+export async function isProductLive(
+  executor: QueryExecutor,
+  id: string,
+): Promise<boolean> {
+  return (
+    (await executor.$count(
+      products,
+      and(eq(products.id, id), not(products.isDeleted)),
+    )) > 0
+  );
+}
+
+/** Throws 404 `not_found` when `id` is unknown or deleted. */
+export async function assertProductLive(
+  executor: QueryExecutor,
+  id: string,
+): Promise<void> {
+  if (!(await isProductLive(executor, id))) {
+    throw new ApiError('not_found', `product ${id} does not exist`);
+  }
 }

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {storeRoutes} from './routes';
 
-export const storesModule: ServerModule = {routes: []};
+export const storesModule: ServerModule = {routes: storeRoutes};

@@ -1,0 +1,46 @@
+import {EventEmitter} from 'node:events';
+import {sql} from 'drizzle-orm';
+import type {WorkerEventMap, WorkerEvents} from 'graphile-worker';
+import type {Logger} from 'pino';
+import type {Database} from '../db/database';
+import {ADVISORY_LOCK_KEYS} from '../db/locks';
+
+// A worker pool can take a job just before it takes its lock.
+const MIN_LOCK_AGE_SECONDS = 3;
+
+/** Makes a worker pool hold an advisory lock for as long as it listens for jobs. */
+export function createLivenessEvents(logger: Logger): WorkerEvents {
+  function callLockFunction(
+    name: string,
+    {client, workerPool}: WorkerEventMap['pool:listen:success'],
+  ): void {
+    client
+      .query(`select ${name}($1, hashtext($2))`, [
+        ADVISORY_LOCK_KEYS.jobWorker,
+        workerPool.id,
+      ])
+      .catch((error: unknown) => logger.warn({err: error}, `${name} failed`));
+  }
+
+  const events: WorkerEvents = new EventEmitter();
+  // The client drains once the worker's own LISTEN has finished.
+  events.on('pool:listen:success', event =>
+    event.client.once('drain', () =>
+      callLockFunction('pg_advisory_lock', event),
+    ),
+  );
+  events.on('pool:listen:release', event =>
+    callLockFunction('pg_advisory_unlock', event),
+  );
+  return events;
+}
+
+/** Frees the jobs of worker pools that have died, which would otherwise stay locked for 4 hours. */
+export async function unlockAbandonedJobs(db: Database): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.force_unlock_workers(array[locked_by])
+    from graphile_worker.jobs
+    where locked_at < now() - make_interval(secs => ${MIN_LOCK_AGE_SECONDS})
+    group by locked_by
+    having pg_try_advisory_xact_lock(${ADVISORY_LOCK_KEYS.jobWorker}, hashtext(locked_by))`);
+}
