@@ -4,9 +4,9 @@ import type {Transaction} from '../../db/database';
 import {selectProductJson} from '../products/productJson';
 import type {SyncCursor} from './syncCursor';
 
-export const MAX_PAGE_PRODUCT_COUNT = 1000;
+export const MAX_PAGE_PRODUCT_COUNT = 500;
 /** Before compression. The product that crosses this size is the last of its page. */
-export const MAX_PAGE_BYTES = 1_200_000;
+export const MAX_PAGE_BYTES = 750_000;
 
 export interface SyncRequest {
   since?: Date;

@@ -74,6 +74,14 @@ export async function assertBelowRateLimit(
   }
 }
 
+export async function resetRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await createLimiter(context, limit).delete(hashKey(context, key));
+}
+
 export async function deleteExpiredRateLimits({
   db,
 }: ServerContext): Promise<void> {
