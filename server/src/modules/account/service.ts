@@ -8,6 +8,7 @@ import {hashPassword, verifyPassword} from '../auth/hashing';
 import {PASSWORD_CHECK_LIMIT} from '../auth/limits';
 import {deleteResetCode} from '../auth/passwordReset';
 import {endUserSessions} from '../auth/sessions';
+import {orders} from '../orders/tables';
 import {consumeRateLimit} from '../rateLimits/service';
 import {users, type UserRow} from './tables';
 import {getUser, lockUser, requireUser, toUser} from './users';
@@ -80,6 +81,12 @@ export async function deleteAccount(
   await context.db.transaction(async tx => {
     await lockVerifiedUser(tx, user);
     await deleteResetCode(context, tx, user.email);
+    // A status change locks an order and then devices. The cascade alone would take the same locks
+    // in the opposite sequence, which can deadlock.
+    await tx
+      .update(orders)
+      .set({userId: null})
+      .where(eq(orders.userId, userId));
     await tx.delete(users).where(eq(users.id, userId));
   });
 }

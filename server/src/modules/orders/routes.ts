@@ -7,10 +7,11 @@ import {
 } from '@voltagora/domain';
 import {z} from 'zod';
 import {idempotencyHeadersSchema} from '../../http/idempotency';
-import {JsonReply} from '../../http/replies';
+import {ContentReply, JsonReply} from '../../http/replies';
 import {defineRoute} from '../../http/route';
 import {idParamsSchema} from '../../http/validation';
 import {cancelCustomerOrder} from './changeStatus';
+import {getOrderDocument} from './document/service';
 import {findPlacedOrder, placeOrder} from './placeOrder';
 import {getOrderRecord, listCustomerOrders, toOrder} from './queries';
 import {orderCursorSchema} from './schemas';
@@ -64,6 +65,21 @@ export const orderRoutes = [
       const selector = {reference: params.id, userId};
       const {row} = await getOrderRecord(context.db, selector);
       return encodeOrder(toOrder(row));
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/orders/:id/document',
+    summary: 'Get the receipt or invoice of a shipped order',
+    auth: 'customer',
+    params: idParamsSchema,
+    responseContentType: 'application/pdf',
+    async handle({context, customer: {userId}, params}) {
+      const selector = {reference: params.id, userId};
+      const {fileName, content} = await getOrderDocument(context, selector);
+      return new ContentReply('application/pdf', content, {
+        'Content-Disposition': `inline; filename="${fileName}"`,
+      });
     },
   }),
   defineRoute({
