@@ -4,3 +4,6 @@ import {fileURLToPath} from 'node:url';
 export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
 );
+
+// In src/ this file loads the TypeScript worker; in dist/ it is that worker's bundle.
+export const IMPORT_WORKER_URL = new URL('./importWorker.js', import.meta.url);

@@ -1,0 +1,100 @@
+import {unescapeCellText} from './cellText';
+import {openCsvSheet} from './csvSheet';
+import {createFileError, createLimitError} from './errors';
+import {MAX_HEADER_ROW_NUMBER} from './limits';
+import {inferDecimalSeparator, type DecimalSeparator} from './numbers';
+import {encodeBatch, type ParsedRow, type ParsedTable} from './parsedTable';
+import {parseRow, type TableLayout} from './parseRow';
+import {isEmptyCell, type Cell, type Sheet} from './sheet';
+import {isHeaderRow, parseHeader, type TableFormat} from './tableFormat';
+import {openXlsxSheet} from './xlsxSheet';
+
+// Small enough that the main thread handles one batch between other requests.
+const BATCH_ROW_COUNT = 500;
+
+export interface UploadedFile {
+  bytes: Uint8Array;
+  isWorkbook: boolean;
+  charset: string;
+  sheetName?: string;
+}
+
+function createMissingHeaderError({keyFields}: TableFormat): Error {
+  return createFileError(
+    `has no header in its first ${MAX_HEADER_ROW_NUMBER} rows. A header names ${keyFields.join(', ')} ` +
+      'and at least one other known column, separated by commas, semicolons or tabs',
+  );
+}
+
+/** Reads the whole sheet once, so that a file past a limit is refused before any row is parsed. */
+function scanLayout(format: TableFormat, sheet: Sheet): TableLayout {
+  let layout: TableLayout | undefined;
+  let rowCount = 0;
+  const separators = new Set<DecimalSeparator | null>();
+  sheet.visitRows((cells, rowNumber) => {
+    if (layout) {
+      rowCount += cells.every(isEmptyCell) ? 0 : 1;
+      if (rowCount > format.maxRowCount) {
+        throw createLimitError(format.maxRowCount, 'rows');
+      }
+      for (const {isDecimal, index} of layout.columns) {
+        const cell = cells[index];
+        if (isDecimal && cell && typeof cell === 'string') {
+          separators.add(inferDecimalSeparator(unescapeCellText(cell)));
+        }
+      }
+    } else if (
+      rowNumber <= MAX_HEADER_ROW_NUMBER &&
+      isHeaderRow(format, cells)
+    ) {
+      layout = {
+        ...parseHeader(format, cells),
+        headerRowNumber: rowNumber,
+        isDelimited: sheet.isDelimited,
+        decimalSeparator: null,
+      };
+    }
+  });
+  if (!layout) {
+    throw createMissingHeaderError(format);
+  }
+  if (separators.has('.') !== separators.has(',')) {
+    layout.decimalSeparator = separators.has('.') ? '.' : ',';
+  }
+  return layout;
+}
+
+/** Takes seconds on a large file, so the server calls it through `parseInWorker`. */
+export async function parseTable(
+  format: TableFormat,
+  file: UploadedFile,
+): Promise<ParsedTable<unknown>> {
+  function isHeader(cells: readonly Cell[]): boolean {
+    return isHeaderRow(format, cells);
+  }
+
+  const sheet = file.isWorkbook
+    ? await openXlsxSheet(file.bytes, file.sheetName, isHeader)
+    : openCsvSheet(file.bytes, file.charset, isHeader);
+  if (!sheet) {
+    throw createMissingHeaderError(format);
+  }
+  const layout = scanLayout(format, sheet);
+  const batches: ParsedTable<unknown>['batches'] = [];
+  const pendingRows: ParsedRow<unknown>[] = [];
+  sheet.visitRows((cells, rowNumber) => {
+    if (rowNumber > layout.headerRowNumber && !cells.every(isEmptyCell)) {
+      if (pendingRows.length === BATCH_ROW_COUNT) {
+        batches.push(encodeBatch(pendingRows.splice(0)));
+      }
+      pendingRows.push(parseRow(layout, cells, rowNumber));
+    }
+  });
+  return {
+    headersByField: new Map(
+      layout.columns.map(({field, header}) => [field, header]),
+    ),
+    unknownColumns: layout.unknownColumns,
+    batches: [...batches, encodeBatch(pendingRows)],
+  };
+}
