@@ -54,7 +54,9 @@ export type ProductValues = FixedValues & Record<SpecField, string>;
 
 const {shape} = productWireSchema;
 const categoryPathSchema = z
-  .array(z.string().min(1, 'has an empty level').pipe(categorySchema.shape.name))
+  .array(
+    z.string().min(1, 'has an empty level').pipe(categorySchema.shape.name),
+  )
   .max(MAX_CATEGORY_DEPTH);
 const parsePriceCents = createNumberParser(
   euroPriceSchema.transform(convertEurosToCents),
@@ -63,18 +65,43 @@ const parseSpecValue = createTextParser(shape.specs.valueType);
 
 export const PRODUCT_COLUMNS: ColumnTable<FixedValues> = {
   code: {
-    headers: ['code', 'sku', 'product code', 'item code', 'item number', 'article number', 'κωδικός', 'κωδικός προϊόντος'],
+    headers: [
+      'code',
+      'sku',
+      'product code',
+      'item code',
+      'item number',
+      'article number',
+      'κωδικός',
+      'κωδικός προϊόντος',
+    ],
     parseCell: parseCode,
     isRequired: true,
   },
   name: {
-    headers: ['name', 'title', 'product name', 'product title', 'item name', 'όνομα', 'ονομασία', 'τίτλος'],
+    headers: [
+      'name',
+      'title',
+      'product name',
+      'product title',
+      'item name',
+      'όνομα',
+      'ονομασία',
+      'τίτλος',
+    ],
     parseCell: createTextParser(shape.name),
     isRequired: true,
   },
   categoryPath: {
-    headers: ['category', 'category path', 'category name', 'product category', 'κατηγορία'],
-    parseCell: cell => validateValue(categoryPathSchema, splitPath(formatCell(cell))),
+    headers: [
+      'category',
+      'category path',
+      'category name',
+      'product category',
+      'κατηγορία',
+    ],
+    parseCell: cell =>
+      validateValue(categoryPathSchema, splitPath(formatCell(cell))),
     isRequired: true,
   },
   priceCents: {
@@ -84,13 +111,28 @@ export const PRODUCT_COLUMNS: ColumnTable<FixedValues> = {
     isDecimal: true,
   },
   oldPriceCents: {
-    headers: ['old_price', 'previous price', 'was price', 'compare at price', 'παλιά τιμή'],
+    headers: [
+      'old_price',
+      'previous price',
+      'was price',
+      'compare at price',
+      'παλιά τιμή',
+    ],
     parseCell: parsePriceCents,
     emptyValue: null,
     isDecimal: true,
   },
   barcodes: {
-    headers: ['barcodes', 'barcode', 'ean', 'eans', 'ean13', 'ean code', 'upc', 'gtin'],
+    headers: [
+      'barcodes',
+      'barcode',
+      'ean',
+      'eans',
+      'ean13',
+      'ean code',
+      'upc',
+      'gtin',
+    ],
     parseCell: parseBarcodes,
     emptyValue: [],
   },
@@ -103,12 +145,16 @@ export const PRODUCT_COLUMNS: ColumnTable<FixedValues> = {
     parseCell: createChoiceParser<StockStatus>([
       ['in_stock', ['in_stock', 'available', 'διαθέσιμο']],
       ['limited', ['limited', 'limited stock', 'low stock', 'περιορισμένο']],
-      ['out_of_stock', ['out_of_stock', 'sold out', 'unavailable', 'εξαντλημένο']],
+      [
+        'out_of_stock',
+        ['out_of_stock', 'sold out', 'unavailable', 'εξαντλημένο'],
+      ],
     ]),
   },
   imageUrls: {
     headers: ['image_urls', 'image url', 'images', 'image'],
-    parseCell: cell => validateValue(shape.imageUrls, splitList(formatCell(cell))),
+    parseCell: cell =>
+      validateValue(shape.imageUrls, splitList(formatCell(cell))),
     emptyValue: [],
   },
   pdfUrl: {

@@ -46,7 +46,5 @@ export function parseBarcodes(cell: Cell): string[] {
   const barcodes = readIdentifierList(cell).flatMap(item =>
     GTIN_LIST_PATTERN.test(item) ? item.split(/\D+/) : item,
   );
-  return validateValue(productWireSchema.shape.barcodes, [
-    ...new Set(barcodes),
-  ]);
+  return validateValue(productWireSchema.shape.barcodes, barcodes);
 }

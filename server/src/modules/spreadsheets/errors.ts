@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {ApiError, createValidationError} from '../../http/ApiError';
-import {MAX_REPORTED_ISSUE_COUNT} from './limits';
 
 const MAX_REPORTED_VALUE_LENGTH = 200;
 
@@ -33,11 +32,4 @@ export function truncateValue(value: string): string {
   return value.length > MAX_REPORTED_VALUE_LENGTH
     ? `${value.slice(0, MAX_REPORTED_VALUE_LENGTH)}…`
     : value;
-}
-
-/** Returns the part of `issues` that a report lists, in row order. */
-export function selectReportedIssues(issues: readonly RowIssue[]): RowIssue[] {
-  return issues
-    .toSorted((left, right) => left.row - right.row)
-    .slice(0, MAX_REPORTED_ISSUE_COUNT);
 }

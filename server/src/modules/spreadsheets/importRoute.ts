@@ -5,11 +5,12 @@ import {ApiError} from '../../http/ApiError';
 import {defineRoute, type Route} from '../../http/route';
 import type {ServerContext} from '../../context';
 import {writeCatalogue, type CatalogueWrite} from '../catalogue/writeCatalogue';
-import {createFileError, rowIssueSchema} from './errors';
-import {MAX_FILE_BYTES, MAX_REPORTED_ISSUE_COUNT} from './limits';
+import {createFileError} from './errors';
+import {MAX_FILE_BYTES} from './limits';
 import type {ParsedTable} from './parsedTable';
 import {parseInWorker} from './parseInWorker';
 import type {UploadedFile} from './parseTable';
+import type {ImportReport} from './report';
 import type {ValuesByFormat} from './workerMain';
 
 const XLSX_CONTENT_TYPE =
@@ -32,16 +33,6 @@ const importQuerySchema = z.strictObject({
     .describe('Overrides the charset of Content-Type; a BOM overrides both'),
   sheet: z.string().max(100).optional().describe('The XLSX sheet to read'),
 });
-
-export const importReportSchema = z.object({
-  createdCount: z.int(),
-  updatedCount: z.int(),
-  unchangedCount: z.int(),
-  rejectedCount: z.int(),
-  errors: z.array(rowIssueSchema).max(MAX_REPORTED_ISSUE_COUNT),
-  unknownColumns: z.array(z.string()),
-});
-export type ImportReport = z.output<typeof importReportSchema>;
 
 interface ImportRouteOptions<Name extends keyof ValuesByFormat, Report> {
   formatName: Name;

@@ -24,7 +24,9 @@ function assertUnpackedSize(archive: Uint8Array): void {
 }
 
 /** read-excel-file reports a failed or uncalculated formula as empty, which would clear a field. */
-function convertErrorCellsToText(part: Uint8Array): Uint8Array {
+function convertErrorCellsToText(
+  part: Uint8Array<ArrayBuffer>,
+): Uint8Array<ArrayBuffer> {
   const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
   if (!xml.includes('t="e"') && !xml.includes('</f>')) {
     return part;

@@ -1,0 +1,151 @@
+import {normalizeProductCode} from '@voltagora/domain';
+import {eq} from 'drizzle-orm';
+import type {CatalogueWrite} from '../catalogue/writeCatalogue';
+import {ensureCategoryPaths} from '../categories/paths';
+import {findProductsByCodes} from '../products/queries';
+import {products} from '../products/tables';
+import {upsertProducts, type ProductRecord} from '../products/upsertProducts';
+import {createLimitError} from '../spreadsheets/errors';
+import {
+  decodeBatch,
+  type ParsedRow,
+  type ParsedTable,
+} from '../spreadsheets/parsedTable';
+import {describeChange, selectReportedChanges} from './changes';
+import type {ProductValues} from './columns';
+import type {ImportPlan} from './ImportPlan';
+import {planImport} from './planImport';
+import {buildProductRecord, type RecordSources} from './productRecord';
+import type {ProductImportReport} from './report';
+
+const MAX_CATEGORY_PATH_COUNT = 10_000;
+
+type RowOutcomes = Omit<
+  ProductImportReport,
+  'errors' | 'warnings' | 'unknownColumns'
+>;
+
+async function prepareSources(
+  write: CatalogueWrite,
+  plan: ImportPlan,
+): Promise<RecordSources> {
+  const deletedRows = await write.tx
+    .select({id: products.id})
+    .from(products)
+    .where(eq(products.isDeleted, true));
+  const deletedIds = new Set(deletedRows.map(({id}) => id));
+  const paths = new Set<string[]>();
+  for (const {
+    id,
+    isRejected,
+    categoryPath,
+  } of plan.productsByCodeKey.values()) {
+    if (!isRejected && categoryPath) {
+      paths.add(categoryPath);
+      deletedIds.delete(id);
+    }
+  }
+  if (paths.size > MAX_CATEGORY_PATH_COUNT) {
+    throw createLimitError(MAX_CATEGORY_PATH_COUNT, 'different categories');
+  }
+  const categoryIds = await ensureCategoryPaths(write, [...paths]);
+  return {
+    plan,
+    publicUrl: write.config.publicUrl,
+    categoryIdsByPath: new Map(
+      [...paths].map((path, index) => [path, categoryIds[index]]),
+    ),
+    deletedIds,
+  };
+}
+
+/** Counts each of `rows` in `report`, and returns the records that differ from the catalogue. */
+async function collectChangedRecords(
+  write: CatalogueWrite,
+  sources: RecordSources,
+  rows: readonly ParsedRow<ProductValues>[],
+  report: RowOutcomes,
+): Promise<ProductRecord[]> {
+  const {plan} = sources;
+  const storedRows = await findProductsByCodes(
+    write.tx,
+    rows
+      .flatMap(({values}) => values.code ?? [])
+      .filter(code => plan.findProduct(code)?.state === 'live'),
+  );
+  const records: ProductRecord[] = [];
+  for (const {row, values, errors} of rows) {
+    const {code = ''} = values;
+    const product = plan.findProduct(code);
+    if (!product || product.isRejected) {
+      report.rejectedCount += 1;
+      if (product && row !== product.row && errors.length === 0) {
+        const message = `repeats the code of row ${product.row}, which was rejected`;
+        plan.errors.addIssue({
+          row,
+          column: plan.getHeader('code'),
+          value: code,
+          message,
+        });
+      }
+      continue;
+    }
+    const stored = storedRows.get(normalizeProductCode(code));
+    const record =
+      row === product.row &&
+      buildProductRecord(sources, product, values, stored);
+    const change = record && describeChange(row, record, stored);
+    if (change) {
+      report[stored ? 'updatedCount' : 'createdCount'] += 1;
+      report.changes.push(change);
+      records.push(record);
+    } else {
+      report.unchangedCount += 1;
+    }
+  }
+  report.changes = selectReportedChanges(report.changes);
+  return records;
+}
+
+/** Holds one batch of whole products at a time; only the plan grows with the file. */
+export async function importProducts(
+  write: CatalogueWrite,
+  table: ParsedTable<ProductValues>,
+  isDryRun: boolean,
+): Promise<ProductImportReport> {
+  const plan = await planImport(write.tx, table);
+  const sources = await prepareSources(write, plan);
+  const report: RowOutcomes = {
+    createdCount: 0,
+    updatedCount: 0,
+    unchangedCount: 0,
+    rejectedCount: 0,
+    changes: [],
+  };
+  const deferredRecords: ProductRecord[] = [];
+  for (const batch of table.batches) {
+    const records = await collectChangedRecords(
+      write,
+      sources,
+      decodeBatch(batch),
+      report,
+    );
+    if (!isDryRun) {
+      // A product that takes another's barcode is written last, after that barcode is released.
+      deferredRecords.push(
+        ...records.filter(({id}) => plan.barcodeReceiverIds.has(id)),
+      );
+      await upsertProducts(
+        write,
+        records.filter(({id}) => !plan.barcodeReceiverIds.has(id)),
+      );
+    }
+  }
+  await upsertProducts(write, deferredRecords);
+  return {
+    ...report,
+    errors: plan.errors.listIssues(),
+    unknownColumns: table.unknownColumns,
+    warnings: plan.warnings.listIssues(),
+  };
+}
