@@ -10,7 +10,10 @@ import {DEMO_PRODUCTS} from './catalogue/demoProducts';
 import {buildPriceHistory} from './catalogue/prices';
 import {buildProductRecord} from './catalogue/productRecords';
 import {writeDemoMedia} from './media/writeDemoMedia';
+import {seedNewsletter} from './newsletter/seedNewsletter';
 import {DEMO_RETAILER} from './retailer';
+import {seedCustomers} from './seedCustomers';
+import {seedOffers} from './seedOffers';
 import {DEMO_STORES} from './stores';
 
 export {writeDemoMedia};
@@ -31,8 +34,15 @@ function seedCatalogue(context: ServerContext): Promise<void> {
   });
 }
 
-/** Fills a migrated, empty database and the media directory. Dates are relative to `context.getNow()`. */
+/** Fills a migrated, empty database. Dates are relative to `context.getNow()`. */
+export async function seedDemoDatabase(context: ServerContext): Promise<void> {
+  await seedCatalogue(context);
+  await seedCustomers(context);
+  await seedOffers(context);
+  await seedNewsletter(context);
+}
+
 export async function seedDemoShop(context: ServerContext): Promise<void> {
   await writeDemoMedia(context);
-  await seedCatalogue(context);
+  await seedDemoDatabase(context);
 }

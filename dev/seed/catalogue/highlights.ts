@@ -39,14 +39,15 @@ type DemoOffer = readonly [
   remainingDays: number,
 ];
 
+/** Newest first. */
 // prettier-ignore
 export const DEMO_OFFERS: readonly DemoOffer[] = [
   ['Helion Vista 55″ 4K QLED Smart TV', 'Big screen week', 549, 0.2, 6],
-  ['Sonara Quiet 700 Wireless ANC Headphones Indigo', 'Web only', 179, 1, 1],
+  ['Sonara Quiet 700 Wireless ANC Headphones Indigo', 'Web only', 179, 1, 2],
   ['Kestrel Studio 16 Pro 16 GB / 1 TB', 'Back to work', 1049, 2, 10],
   ['Lumio Pulse 3 GPS 42 mm Coral', 'Get moving', 169, 3, 24],
   ['Aroma Crema Espresso Machine Coral', 'Better mornings', 109, 4, 3],
-  ['Sonara Roam Max Portable Speaker Teal', 'Last chance', 159, 5, 0],
+  ['Sonara Roam Max Portable Speaker Teal', 'Last chance', 159, 5, 1],
   ['Lumio Nova 8 5G 128 GB Rose', 'Time to upgrade', 379, 5, 14],
   ['Thalia Crisp Air Fryer 5 L Black', 'Kitchen favourites', 54.9, 6, 18],
   ['Orbis Reflex 27″ QHD Monitor', 'Game on', 219, 8, 5],
