@@ -8,6 +8,7 @@ import {prepareDemoShop} from './host/prepareDemoShop';
 import {INBOX_PATH} from './host/routes';
 import {startMailInbox} from './host/startMailInbox';
 import {startPreviewHost} from './host/startPreviewHost';
+import {createViteConfig} from './preview/vite.config';
 
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/voltagora_dev';
 const DEFAULT_PREVIEW_PORT = 5173;
@@ -51,7 +52,7 @@ async function main(): Promise<void> {
     explainPortError(error, 'PORT'),
   );
   const vite = await createViteServer({
-    configFile: path.join(import.meta.dirname, 'preview/vite.config.ts'),
+    ...createViteConfig('development'),
     server: {middlewareMode: true, hmr: {server: host.httpServer}},
   });
   host.proxy.setApiPort(Number(new URL(server.url).port));

@@ -1,4 +1,3 @@
-import {existsSync} from 'node:fs';
 import type {ServerConfig} from '../../server/src/config';
 import {createServerContext} from '../../server/src/context';
 import {migrateDatabase} from '../../server/src/db/migrate';
@@ -12,7 +11,7 @@ export async function prepareDemoShop(config: ServerConfig): Promise<void> {
     await migrateDatabase(config.databaseUrl, context.logger);
     if ((await context.db.$count(products)) === 0) {
       await seedDemoShop(context);
-    } else if (!existsSync(config.mediaDirectory)) {
+    } else {
       await writeDemoMedia(context);
     }
   } finally {

@@ -1,6 +1,10 @@
 import path from 'node:path';
-import {defineConfig} from 'vite';
-import {createWorkletsPlugin} from './workletsPlugin';
+import type {InlineConfig} from 'vite';
+import {
+  APP_SOURCE_PATTERN,
+  createWorkletsPlugin,
+  WORKLET_LIBRARY_PATTERN,
+} from './workletsPlugin';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.jsx', '.mjs', '.js'];
 // Rendering libraries publish their browser builds as `.web.*` files.
@@ -16,40 +20,49 @@ const reactNativeOptions = {
   shimMissingExports: true,
 } as const;
 
-export default defineConfig(({mode}) => ({
-  root: import.meta.dirname,
-  cacheDir: path.join(import.meta.dirname, '../../.cache/vite'),
-  appType: 'mpa',
-  logLevel: 'warn',
-  plugins: [createWorkletsPlugin()],
-  resolve: {
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
-    extensions,
-  },
-  define: {
-    __DEV__: JSON.stringify(mode === 'development'),
-    global: 'globalThis',
-    'process.env.NODE_ENV': JSON.stringify(mode),
-    'process.env.EXPO_OS': JSON.stringify('web'),
-    'process.env': '{}',
-  },
-  oxc: {jsx: {runtime: 'automatic', development: mode === 'development'}},
-  optimizeDeps: {
-    rolldownOptions: {
-      ...reactNativeOptions,
-      resolve: {extensions},
-      plugins: [createWorkletsPlugin()],
+/** `development` keeps React's warnings; `production` is for timing. */
+export type PreviewMode = 'development' | 'production';
+
+export function createViteConfig(mode: PreviewMode): InlineConfig {
+  return {
+    mode,
+    configFile: false,
+    root: import.meta.dirname,
+    cacheDir: path.join(import.meta.dirname, '../../.cache/vite'),
+    appType: 'mpa',
+    logLevel: 'warn',
+    plugins: [
+      createWorkletsPlugin([WORKLET_LIBRARY_PATTERN, APP_SOURCE_PATTERN]),
+    ],
+    resolve: {
+      alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+      extensions,
     },
-  },
-  build: {
-    minify: mode !== 'development',
-    reportCompressedSize: false,
-    chunkSizeWarningLimit: Infinity,
-    rolldownOptions: {
-      ...reactNativeOptions,
-      input: ['index.html', 'app.html'].map(fileName =>
-        path.join(import.meta.dirname, fileName),
-      ),
+    define: {
+      __DEV__: JSON.stringify(mode === 'development'),
+      global: 'globalThis',
+      'process.env.NODE_ENV': JSON.stringify(mode),
+      'process.env.EXPO_OS': JSON.stringify('web'),
+      'process.env': '{}',
     },
-  },
-}));
+    oxc: {jsx: {runtime: 'automatic', development: mode === 'development'}},
+    optimizeDeps: {
+      rolldownOptions: {
+        ...reactNativeOptions,
+        resolve: {extensions},
+        plugins: [createWorkletsPlugin([WORKLET_LIBRARY_PATTERN])],
+      },
+    },
+    build: {
+      minify: mode !== 'development',
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: {
+        ...reactNativeOptions,
+        input: ['index.html', 'app.html'].map(fileName =>
+          path.join(import.meta.dirname, fileName),
+        ),
+      },
+    },
+  };
+}

@@ -1,18 +1,19 @@
 import {transformAsync} from '@babel/core';
 import type {Plugin} from 'vite';
 
-const WORKLET_MODULE_PATTERN =
-  /\/(react-native-(reanimated|gesture-handler|worklets|zoom-toolkit)|mobile\/src)\/.*\.[jt]sx?$/;
+export const WORKLET_LIBRARY_PATTERN =
+  /\/react-native-(reanimated|gesture-handler|worklets|zoom-toolkit)\/.*\.js$/;
+export const APP_SOURCE_PATTERN = /\/mobile\/src\/.*\.tsx?$/;
 // Babel is the slowest step of a build, so it skips files that cannot hold a worklet.
 const WORKLET_CODE_PATTERN =
   /['"]worklet['"]|react-native-(reanimated|gesture-handler)['"]|use(Animated\w+|DerivedValue)\(/;
 
 /** Applies the Babel plugin that records each worklet's closure, as Metro does. */
-export function createWorkletsPlugin(): Plugin {
+export function createWorkletsPlugin(modulePatterns: RegExp[]): Plugin {
   return {
     name: 'react-native-worklets',
     transform: {
-      filter: {id: WORKLET_MODULE_PATTERN, code: WORKLET_CODE_PATTERN},
+      filter: {id: modulePatterns, code: WORKLET_CODE_PATTERN},
       async handler(code, filename) {
         const result = await transformAsync(code, {
           filename,
