@@ -1,7 +1,7 @@
 import {userInfo} from 'node:os';
 import {Client, DatabaseError, escapeIdentifier} from 'pg';
-import {CONNECTION_TIMEOUT_MS} from '../../server/src/db/database';
 
+const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 async function runStatement(url: URL, statement: string): Promise<void> {
