@@ -9,7 +9,7 @@ export const EMPTY_ADDRESS: Address = {
 };
 
 /** Returns a value that is equal for addresses that differ only in letter case or spacing. */
-export function getAddressKey({
+function getAddressKey({
   street,
   number,
   postcode,

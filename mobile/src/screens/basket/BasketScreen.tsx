@@ -1,12 +1,89 @@
-import type {ReactNode} from 'react';
-import {Screen} from '../../components/Screen';
+import {useFocusEffect} from '@react-navigation/native';
+import {calculateOrderTotals, MAX_BASKET_LINE_COUNT} from '@voltagora/domain';
+import {useCallback, type ReactNode} from 'react';
+import {LiveText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {ErrorState} from '../../components/EmptyState';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {OrderSummary} from '../../components/order/OrderSummary';
+import {UnavailableLinesBanner} from '../../components/order/UnavailableLinesBanner';
+import {Screen, ScreenScrollView} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {ListSkeleton} from '../../components/Skeleton';
+import {selectBasketItemCount} from '../../features/basket/basketSelectors';
+import {basketSyncRequested} from '../../features/basket/basketSlice';
+import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
+import {useBasketItems} from '../../hooks/useBasketItems';
+import {ERROR_MESSAGES} from '../../services/errorMessages';
+import {formatCount} from '../../utils/formatting';
+import {BasketFooter} from './components/BasketFooter';
+import {BasketLineCard} from './components/BasketLineCard';
+import {EmptyBasket} from './components/EmptyBasket';
+import {FreeDeliveryCard} from './components/FreeDeliveryCard';
 
-// TODO: not built yet.
 export function BasketScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const itemCount = useAppSelector(selectBasketItemCount);
+  const {items, hasFailed, retryRead} = useBasketItems();
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(basketSyncRequested());
+    }, [dispatch]),
+  );
+
+  const header = (
+    <ScreenHeader title="Basket" leading={null}>
+      {itemCount > 0 && (
+        <LiveText variant="detail" color="textSecondary">
+          {formatCount(itemCount, 'item')}
+        </LiveText>
+      )}
+    </ScreenHeader>
+  );
+  if (itemCount === 0) {
+    return (
+      <Screen>
+        {header}
+        <EmptyBasket />
+      </Screen>
+    );
+  }
+  if (!items) {
+    return (
+      <Screen>
+        {header}
+        {hasFailed ? <ErrorState onRetry={retryRead} /> : <ListSkeleton />}
+      </Screen>
+    );
+  }
+
+  const chargedItems = items.filter(item => item.status !== 'unavailable');
+  const totals =
+    chargedItems.length > 0 ? calculateOrderTotals(chargedItems) : null;
+  // A merge that the server refuses leaves more lines than one order can hold.
+  const isOverLimit = items.length > MAX_BASKET_LINE_COUNT;
+  const canCheckOut = !isOverLimit && chargedItems.length === items.length;
   return (
-    <Screen>
-      <ScreenHeader title="Basket" leading={null} />
+    <Screen footer={<BasketFooter totals={totals} canCheckOut={canCheckOut} />}>
+      {header}
+      <OfflineBanner />
+      <ScreenScrollView>
+        <UnavailableLinesBanner
+          lines={items.filter(item => item.status === 'unavailable')}
+        />
+        {isOverLimit && (
+          <Banner
+            icon="alert-circle-outline"
+            tone="danger"
+            message={ERROR_MESSAGES.basket_limit_reached}
+          />
+        )}
+        {totals && <FreeDeliveryCard subtotalCents={totals.subtotalCents} />}
+        {items.map(item => (
+          <BasketLineCard key={item.productId} {...item} />
+        ))}
+        {totals && <OrderSummary totals={totals} />}
+      </ScreenScrollView>
     </Screen>
   );
 }
