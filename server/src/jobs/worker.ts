@@ -79,6 +79,7 @@ async function superviseRunner(
       if (!runner) {
         runner = await startRunner(context, modules);
         void runner.promise.catch(logError).finally(() => {
+          context.logger.info('job runner stopped');
           runner = undefined;
         });
       }

@@ -2,6 +2,7 @@ import type {ServerContext} from '../context';
 import {generateId} from '../db/ids';
 import {writeCatalogue} from '../modules/catalogue/writeCatalogue';
 import {ensureCategoryPaths} from '../modules/categories/paths';
+import {NEW_PRODUCT_DEFAULTS} from '../modules/products/service';
 import {
   upsertProducts,
   type ProductRecord,
@@ -13,21 +14,11 @@ export function buildProduct(
 ): ProductRecord {
   const id = generateId();
   return {
+    ...NEW_PRODUCT_DEFAULTS,
     id,
     code: `SKU-${id}`,
-    barcodes: [],
     name: `Product ${id}`,
     priceCents: 10_000,
-    oldPriceCents: null,
-    onlineAvailable: true,
-    stockStatus: 'in_stock',
-    imageUrls: [],
-    pdfUrl: null,
-    specs: {},
-    relatedIds: [],
-    alternativeIds: [],
-    isTop: false,
-    isNew: false,
     ...overrides,
   };
 }

@@ -21,6 +21,11 @@ export async function getLatestRevision(
   return revision;
 }
 
+/** PostgreSQL rejects the ISO form of any other year. */
+function isStorableInstant(instant: Date): boolean {
+  return instant.getUTCFullYear() >= 1 && instant.getUTCFullYear() <= 9999;
+}
+
 /** Returns the revision of the first of `instants`, or throws 410 unless every one was issued. */
 export async function requireIssuedRevisions(
   executor: QueryExecutor,
@@ -29,12 +34,8 @@ export async function requireIssuedRevisions(
   const rows = await executor
     .select()
     .from(catalogueRevisions)
-    // No revision precedes 1970, and PostgreSQL rejects the year 0.
     .where(
-      inArray(
-        catalogueRevisions.updatedAt,
-        instants.filter(instant => instant.getTime() > 0),
-      ),
+      inArray(catalogueRevisions.updatedAt, instants.filter(isStorableInstant)),
     );
   const revisions = instants.map(instant =>
     rows.find(row => row.updatedAt.getTime() === instant.getTime()),

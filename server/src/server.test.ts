@@ -1,0 +1,114 @@
+import {sql} from 'drizzle-orm';
+import {expect, test} from 'vitest';
+import {createServerContext} from './context';
+import {isDatabaseUnavailable} from './db/errors';
+import {ADVISORY_LOCK_KEYS} from './db/locks';
+import {getRevision, setPrice} from './testing/catalogueClient';
+import {countLockWaiters} from './testing/locks';
+import {saveProduct} from './testing/productFixtures';
+import {POLL_OPTIONS, startServerForTest} from './testing/serverLifecycle';
+import {
+  createTemporaryDatabase,
+  runMaintenanceStatement,
+  terminateConnections,
+} from './testing/temporaryDatabase';
+
+const SILENT = {config: {logLevel: 'silent'}};
+
+/** Starts a price change that waits inside its transaction until `releaseLock` is called. */
+async function startBlockedRequest(server, productId) {
+  const client = await server.context.pool.connect();
+  await client.query('select pg_advisory_lock($1)', [
+    ADVISORY_LOCK_KEYS.alertEvaluation,
+  ]);
+  const response = Promise.resolve(
+    server.admin.patch(`/admin/products/${productId}`).send({price: 1}),
+  );
+  await expect
+    .poll(() => countLockWaiters(server.context), POLL_OPTIONS)
+    .toBe(1);
+  return {response, releaseLock: () => client.release(true)};
+}
+
+test('migrates once when instances start together', async ({
+  onTestFinished,
+}) => {
+  const database = await createTemporaryDatabase();
+  onTestFinished(() => database.drop());
+
+  const instances = await Promise.all([
+    startServerForTest({database}),
+    startServerForTest({database}),
+  ]);
+
+  expect(await getRevision(instances[0])).toBe(await getRevision(instances[1]));
+});
+
+test('returns 503 while the database is unavailable and recovers without a restart', async () => {
+  const server = await startServerForTest(SILENT);
+  const {name} = server.database;
+  const {id} = await saveProduct(server.context);
+  const {response, releaseLock} = await startBlockedRequest(server, id);
+
+  await runMaintenanceStatement(
+    `alter database ${name} allow_connections false`,
+  );
+  await runMaintenanceStatement(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and wait_event_type = 'Lock'`);
+  expect((await response).status).toBe(503);
+  await terminateConnections(name);
+  releaseLock();
+  for (const path of [
+    '/health',
+    '/catalogue',
+    `/products?ids=${id}`,
+    '/admin/stores',
+  ]) {
+    const {body} = await server.admin
+      .get(path)
+      .expect(503)
+      .expect('Retry-After', '5');
+    expect(body.error.code).toBe('service_unavailable');
+  }
+
+  await runMaintenanceStatement(
+    `alter database ${name} allow_connections true`,
+  );
+  await expect
+    .poll(async () => (await server.api.get('/health')).status, POLL_OPTIONS)
+    .toBe(204);
+  expect((await server.admin.get(`/admin/products/${id}`)).body.price).toBe(
+    100,
+  );
+  await setPrice(server, id, 2);
+});
+
+test('returns a client to the pool when BEGIN fails', async ({
+  onTestFinished,
+}) => {
+  const server = await startServerForTest(SILENT);
+  const {db, pool} = createServerContext({config: server.context.config});
+  onTestFinished(() => pool.end());
+  pool.once('acquire', client =>
+    client.query('select pg_terminate_backend(pg_backend_pid())', () => {}),
+  );
+
+  await expect(
+    db.transaction(tx => tx.execute(sql`select 1`)),
+  ).rejects.toSatisfy(isDatabaseUnavailable);
+
+  expect(pool.totalCount).toBe(0);
+});
+
+test('finishes a running request before it closes', async () => {
+  const server = await startServerForTest();
+  const {id} = await saveProduct(server.context);
+  const {response, releaseLock} = await startBlockedRequest(server, id);
+
+  const shutdown = server.close();
+  releaseLock();
+  await shutdown;
+
+  expect((await response).status).toBe(200);
+});
