@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule';
+import {exportRoutes} from './routes';
 
-export const exportsModule: ServerModule = {routes: []};
+export const exportsModule: ServerModule = {routes: exportRoutes};

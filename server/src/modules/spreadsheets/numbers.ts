@@ -62,9 +62,14 @@ export function parseNumber(
   }
   if (pointValue !== commaValue && fileSeparator === null) {
     throw new InvalidCell(
-      `is ambiguous: it can mean ${pointValue} or ${commaValue}, and the file's other numbers do not settle it. ` +
-        'Write it without a thousands separator, or with another number of decimals',
+      `is ambiguous: it can mean ${pointValue} or ${commaValue}. ` +
+        'Write it with two decimals',
     );
   }
   return fileSeparator === ',' ? commaValue : pointValue;
+}
+
+/** A coordinate is below 1,000, so its only separator is the decimal one. */
+export function parseCoordinate(text: string): number {
+  return parseNumber(text.replace(/°$/, ''), text.includes(',') ? ',' : '.');
 }

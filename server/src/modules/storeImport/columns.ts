@@ -1,10 +1,12 @@
 import {storeSchema, type Store, type StoreType} from '@voltagora/domain';
 import {
   createChoiceParser,
-  createNumberParser,
   createTextParser,
+  formatCell,
+  validateValue,
   type CellParser,
 } from '../spreadsheets/cellParsers';
+import {parseCoordinate} from '../spreadsheets/numbers';
 import {
   createColumnFinder,
   type ColumnTable,
@@ -15,10 +17,8 @@ export type StoreValues = Omit<Store, 'id'>;
 
 const {shape} = storeSchema;
 
-/** A coordinate is below 1,000, so its only separator is the decimal one. */
 function createCoordinateParser(field: 'lat' | 'lng'): CellParser<number> {
-  const parseCell = createNumberParser(shape[field]);
-  return cell => parseCell(cell, String(cell).includes(',') ? ',' : '.');
+  return cell => validateValue(shape[field], parseCoordinate(formatCell(cell)));
 }
 
 const STORE_COLUMNS: ColumnTable<StoreValues> = {
