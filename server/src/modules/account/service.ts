@@ -3,11 +3,13 @@ import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {ApiError} from '../../http/ApiError';
+import {lockAlertEvaluation} from '../alerts/evaluation';
 import type {Customer} from '../auth/accessToken';
 import {hashPassword, verifyPassword} from '../auth/hashing';
 import {PASSWORD_CHECK_LIMIT} from '../auth/limits';
 import {deleteResetCode} from '../auth/passwordReset';
 import {endUserSessions} from '../auth/sessions';
+import {devices} from '../devices/tables';
 import {orders} from '../orders/tables';
 import {consumeRateLimit} from '../rateLimits/service';
 import {users, type UserRow} from './tables';
@@ -79,14 +81,16 @@ export async function deleteAccount(
 ): Promise<void> {
   const user = await verifyCurrentPassword(context, userId, password);
   await context.db.transaction(async tx => {
+    await lockAlertEvaluation(tx);
     await lockVerifiedUser(tx, user);
     await deleteResetCode(context, tx, user.email);
-    // A status change locks an order and then devices. The cascade alone would take the same locks
-    // in the opposite sequence, which can deadlock.
+    // Other transactions lock an order, then devices, then the user's key. The cascade alone would
+    // take those locks in the opposite sequence, which can deadlock.
     await tx
       .update(orders)
       .set({userId: null})
       .where(eq(orders.userId, userId));
+    await tx.delete(devices).where(eq(devices.userId, userId));
     await tx.delete(users).where(eq(users.id, userId));
   });
 }

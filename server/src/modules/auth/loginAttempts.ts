@@ -1,7 +1,7 @@
 import type {ServerContext} from '../../context';
 import {
   consumeRateLimit,
-  assertBelowRateLimit,
+  resetRateLimit,
   type RateLimit,
 } from '../rateLimits/service';
 import {ACCOUNT_LOGIN_LIMIT, CLIENT_LOGIN_LIMIT} from './limits';
@@ -16,22 +16,23 @@ function listCounters(
   ];
 }
 
-export async function assertLoginAllowed(
-  context: ServerContext,
-  email: string,
-  clientAddress: string,
-): Promise<void> {
-  for (const [limit, key] of listCounters(email, clientAddress)) {
-    await assertBelowRateLimit(context, limit, key);
-  }
-}
-
-export async function countFailedLogin(
+/** Call it before the password is verified, so that concurrent guesses cannot pass the limit. */
+export async function countLoginAttempt(
   context: ServerContext,
   email: string,
   clientAddress: string,
 ): Promise<void> {
   for (const [limit, key] of listCounters(email, clientAddress)) {
     await consumeRateLimit(context, limit, key);
+  }
+}
+
+export async function clearLoginAttempts(
+  context: ServerContext,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
+  for (const [limit, key] of listCounters(email, clientAddress)) {
+    await resetRateLimit(context, limit, key);
   }
 }

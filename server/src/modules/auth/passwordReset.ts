@@ -11,9 +11,12 @@ import {ApiError} from '../../http/ApiError';
 import {defineJob, enqueueJob} from '../../jobs/job';
 import {users} from '../account/tables';
 import {findUserByEmail} from '../account/users';
+import {lockAlertEvaluation} from '../alerts/evaluation';
+import {devices} from '../devices/tables';
 import {consumeRateLimit} from '../rateLimits/service';
 import {computeKeyedHash, hashPassword} from './hashing';
 import {RESET_REQUEST_LIMIT} from './limits';
+import {clearLoginAttempts} from './loginAttempts';
 import {renderResetMail} from './resetMail';
 import {endUserSessions} from './sessions';
 import {resetCodes} from './tables';
@@ -127,13 +130,16 @@ function createResetCodeError(): ApiError {
 export async function confirmPasswordReset(
   context: ServerContext,
   {email, code, password}: ResetConfirmation,
+  clientAddress: string,
 ): Promise<void> {
   const codeHash = hashCode(context, email, code);
   if ((await countResetAttempt(context, email)) !== codeHash) {
     throw createResetCodeError();
   }
+  await clearLoginAttempts(context, email, clientAddress);
   const passwordHash = await hashPassword(password);
   await context.db.transaction(async tx => {
+    await lockAlertEvaluation(tx);
     const [user] = await tx
       .update(users)
       .set({passwordHash})
@@ -144,6 +150,8 @@ export async function confirmPasswordReset(
       throw createResetCodeError();
     }
     await endUserSessions(tx, user.id);
+    // A device token alone reads push messages. Each phone registers again when it signs in.
+    await tx.delete(devices).where(eq(devices.userId, user.id));
   });
 }
 

@@ -47,7 +47,8 @@ const credentialRoutes = [
     summary: 'Set a new password with a reset code and end every session',
     auth: 'none',
     body: resetConfirmationSchema,
-    handle: ({context, body}) => confirmPasswordReset(context, body),
+    handle: ({context, body, clientAddress}) =>
+      confirmPasswordReset(context, body, clientAddress),
   }),
 ];
 

@@ -3,7 +3,7 @@ import type {ServerContext} from '../../context';
 import {ApiError} from '../../http/ApiError';
 import {createUser, findUserByEmail, lockUser} from '../account/users';
 import {verifyPassword} from './hashing';
-import {countFailedLogin, assertLoginAllowed} from './loginAttempts';
+import {clearLoginAttempts, countLoginAttempt} from './loginAttempts';
 import {startSession} from './sessions';
 
 export async function registerAccount(
@@ -24,13 +24,13 @@ export async function logInCustomer(
   {email, password}: LoginRequest,
   clientAddress: string,
 ): Promise<Session> {
-  await assertLoginAllowed(context, email, clientAddress);
+  await countLoginAttempt(context, email, clientAddress);
   const user = await findUserByEmail(context.db, email);
   const isVerified = await verifyPassword(user?.passwordHash, password);
   if (!user || !isVerified) {
-    await countFailedLogin(context, email, clientAddress);
     throw createCredentialsError();
   }
+  await clearLoginAttempts(context, email, clientAddress);
   return context.db.transaction(async tx => {
     // A reset that committed during verification must not leave a session of the old password.
     const lockedUser = await lockUser(tx, user.id);

@@ -70,10 +70,13 @@ async function resolveTracking(
       },
     ]);
   }
-  if (!trackingNumber || !(change.trackingNumber ?? change.courierId)) {
+  const courierId = change.courierId ?? row.courierId;
+  const isUnchanged =
+    trackingNumber === row.trackingNumber && courierId === row.courierId;
+  if (!trackingNumber || isUnchanged) {
     return {};
   }
-  const courier = await resolveCourier(tx, change.courierId ?? row.courierId);
+  const courier = await resolveCourier(tx, courierId);
   return {
     trackingNumber,
     trackingUrl:

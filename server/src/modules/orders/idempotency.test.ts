@@ -4,6 +4,7 @@ import {
   startAnotherSession,
   type TestCustomer,
 } from '../../testing/customerFixtures';
+import {waitForBlockedQueries} from '../../testing/databaseLocks';
 import {readMailbox} from '../../testing/mailbox';
 import {buildOrderRequest, postOrder} from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
@@ -38,16 +39,6 @@ function addBasketLine(productId: string) {
 async function listBasketProductIds() {
   const {body} = await customer.api.get('/basket');
   return body.lines.map(line => line.productId);
-}
-
-async function waitForBlockedQueries(expectedCount: number) {
-  const query = `select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect
-    .poll(async () => (await server.context.pool.query(query)).rowCount, {
-      timeout: 30_000,
-    })
-    .toBe(expectedCount);
 }
 
 it('creates one order and one e-mail for ten concurrent requests to two instances', async () => {
@@ -94,12 +85,12 @@ it('makes a lookup and an invalid replay wait for the placement in progress', as
   const blocker = await server.context.pool.connect();
   await blocker.query('begin; lock table products');
   const placement = Promise.resolve(postOrder(customer, request, 'key'));
-  await waitForBlockedQueries(1);
+  await waitForBlockedQueries(server, 1);
   const followers = Promise.all([
     customer.api.get('/orders?idempotencyKey=key'),
     postOrder(customer, {}, 'key'),
   ]);
-  await waitForBlockedQueries(3);
+  await waitForBlockedQueries(server, 3);
   await blocker.query('commit');
   blocker.release();
 

@@ -109,6 +109,38 @@ describe('amounts', () => {
 });
 
 describe('revalidation', () => {
+  it('charges the offer price until the end of its last day in Europe/Athens', async () => {
+    const {id} = await saveProduct(server.context);
+    server.setNow('2027-03-28T20:59:59Z');
+    await server.admin
+      .post('/admin/web-offers')
+      .send({
+        productId: id,
+        title: 'Spring',
+        offerPrice: 79.9,
+        validUntil: '2027-03-28',
+      })
+      .expect(201);
+    const shopper = await registerCustomer(server);
+    const request = buildOrderRequest([{id, priceCents: 7990}]);
+    expect((await postOrder(shopper, request).expect(201)).body.total).toBe(
+      81.9,
+    );
+
+    server.setNow('2027-03-28T21:00:00Z');
+    const {body} = await postOrder(shopper, request).expect(409);
+    expect(body.error.details.lines).toEqual([
+      {productId: id, expectedPrice: 79.9, currentPrice: 100},
+    ]);
+  });
+
+  it('returns 409 product_unavailable for a deleted product', async () => {
+    const deleted = await saveProduct(server.context);
+    await server.admin.delete(`/admin/products/${deleted.id}`).expect(204);
+    const {body} = await postOrder(customer, buildOrderRequest([deleted]));
+    expect(body.error.code).toBe('product_unavailable');
+  });
+
   it('returns 409 price_changed for each stale line and leaves the key usable', async () => {
     const other = await saveProduct(server.context, {priceCents: 500});
     const unchanged = await saveProduct(server.context);

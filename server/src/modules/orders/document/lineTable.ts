@@ -4,7 +4,6 @@ import type {AdminOrder} from '../queries';
 import type {StoredOrderLine} from '../tables';
 import {
   CONTENT_BOTTOM,
-  CONTENT_WIDTH,
   drawDivider,
   drawHighlight,
   drawRow,
