@@ -1,12 +1,6 @@
 import {DateTime} from 'luxon';
 import type {ServerContext} from '../../server/src/context';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export function subtractDays(instant: Date, dayCount: number): Date {
-  return new Date(instant.getTime() - dayCount * DAY_MS);
-}
-
 export function getShopTime({config, getNow}: ServerContext): DateTime {
   return DateTime.fromJSDate(getNow(), {zone: config.retailerTimeZone});
 }

@@ -1,5 +1,5 @@
 import type {pricePoints} from '../../../server/src/modules/prices/tables';
-import {subtractDays} from '../dates';
+import {subtractDays} from '../../../server/src/time';
 import {deriveInteger} from '../random';
 import {hasOffer} from './highlights';
 import type {DemoProductRecord} from './productRecords';

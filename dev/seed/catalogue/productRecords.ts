@@ -1,6 +1,6 @@
 import type {Product} from '@voltagora/domain';
 import type {ProductRecord} from '../../../server/src/modules/products/upsertProducts';
-import {subtractDays} from '../dates';
+import {subtractDays} from '../../../server/src/time';
 import {KNOWN_PRODUCTS} from '../knownProducts';
 import {getDatasheetUrl, getImageUrl} from '../media/mediaUrls';
 import {deriveInteger, isSampled} from '../random';

@@ -31,7 +31,7 @@ function drawHeader(document: PDFKit.PDFDocument, product: DemoProduct): void {
       {characterSpacing: 1.2},
     );
   document
-    .fontSize(19)
+    .fontSize(17)
     .fillColor('white')
     .text(replaceInchMarks(product.name), MARGIN, 58);
   document

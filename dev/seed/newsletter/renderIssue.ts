@@ -77,7 +77,7 @@ export function renderIssue(
 </main>
 <footer>
   <a href="https://voltagora.example/guides">Read our buying guides</a>
-  <p>Prices include VAT and were correct when this issue was sent.</p>
+  <p>Prices include VAT and were correct when sent.</p>
 </footer>
 </body>
 </html>`;
