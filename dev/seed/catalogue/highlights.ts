@@ -2,17 +2,15 @@ import {KNOWN_PRODUCTS} from '../knownProducts';
 
 export const TOP_PRODUCT_NAMES: readonly string[] = [
   KNOWN_PRODUCTS.flagship.name,
-  KNOWN_PRODUCTS.ean13.name,
-  KNOWN_PRODUCTS.upcA.name,
-  KNOWN_PRODUCTS.priced100.name,
+  'Lumio Nova 8 Pro 5G 512 GB Lavender',
+  'Orbis Strike Elite Controller Indigo',
+  'Sonara Roam Max Portable Speaker Teal',
   'Sonara Quiet 700 Wireless ANC Headphones Indigo',
   'Helion Vista 55″ 4K QLED Smart TV',
   'Lumio Pulse 3 GPS 42 mm Coral',
-  'Lumio Slate 10.9″ Tablet 128 GB Sky Blue',
   'Aroma Crema Espresso Machine Coral',
   'Optera M20 Camera with 16–50 mm Lens Silver',
   'Thalia Crisp Air Fryer 5 L Black',
-  'Orbis Citadel Gaming PC 32 GB / 2 TB Black',
 ];
 
 /** Newest first. */
