@@ -3,6 +3,7 @@ import type {CategoryTree} from '../categoryTree';
 import {buildCategoryTree, listSubtreeIds} from '../categoryTree';
 import {memoizeAsync} from '../memoizeAsync';
 import type {OfferPricing} from '../offerPricing';
+import {loadSearchContext} from '../search/searchContext';
 import type {RankedRows} from '../search/searchRows';
 import {searchRows} from '../search/searchRows';
 import type {CatalogueDatabase} from '../storage/database';
@@ -36,7 +37,11 @@ export class CatalogueView {
     async () =>
       buildCategoryTree(
         await this.database.readList('categories'),
-        new Map(await this.database.readList('categoryCounts')),
+        new Map(
+          (await this.database.readList('categoryCounts')).map(
+            ([id, count]) => [id, count],
+          ),
+        ),
       ),
   );
 
@@ -70,6 +75,10 @@ export class CatalogueView {
     return summarizeFacets(rowSet, await applyFilters(rowSet, filters));
   }
 
+  private readonly loadSearchContext = memoizeAsync(async () =>
+    loadSearchContext(this.database, await this.loadCategoryTree()),
+  );
+
   /** Loads the ids of the products that have an active offer, by row id. */
   private readonly loadOfferedIds = memoizeAsync(async () => {
     const productIds = this.pricing.listOfferedProductIds();
@@ -100,10 +109,7 @@ export class CatalogueView {
   private async rankSourceRows(source: ProductSource): Promise<RankedRows> {
     switch (source.type) {
       case 'search':
-        return searchRows(
-          {database: this.database, tree: await this.loadCategoryTree()},
-          source.text,
-        );
+        return searchRows(await this.loadSearchContext(), source.text);
       case 'category':
         return this.rankListRows(
           listSubtreeIds(await this.loadCategoryTree(), source.categoryId).map(

@@ -1,4 +1,5 @@
 import {normalizeNumbers, normalizeText} from '../search/tokenizer';
+import {sortStrings} from '../sortedStrings';
 import type {TimeSlicer} from '../timeSlicing';
 import {UNIT_SCALES} from '../units';
 
@@ -27,6 +28,6 @@ export async function sortNaturally(
   await slicer.visitItems(values, value =>
     keys.push(`${createSortKey(value)}\0${value}`),
   );
-  const sortedKeys = await slicer.sortStrings(keys);
+  const sortedKeys = await sortStrings(keys, slicer);
   return sortedKeys.map(key => key.slice(key.indexOf('\0') + 1));
 }

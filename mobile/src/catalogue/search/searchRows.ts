@@ -1,12 +1,16 @@
 import {sortIndexesByRank} from '../sortByRank';
+import type {QueryWord} from './queryWords';
 import {parseQuery} from './queryWords';
-import type {SearchContext, WordMatches} from './wordMatcher';
+import type {SearchContext} from './searchContext';
+import type {WordMatches} from './termMatcher';
 import {matchWordLoosely, matchWordStrictly} from './wordMatcher';
 
-const TOP_PRODUCT_FACTOR = 1.05;
-const SCORE_PRECISION = 100;
-/** Above any score multiplied by SCORE_PRECISION. */
-const MAX_RANK = 2 ** 28;
+/** Above any boosted score. */
+const MAX_RANK = 2 ** 20;
+/** A long query with fewer results than this also lists the products that lack one word. */
+const MIN_RESULT_COUNT = 3;
+const LONG_QUERY_WORD_COUNT = 4;
+const HEAD_WORD_FACTOR = 1.5;
 
 export interface RankedRows {
   rowIds: readonly number[];
@@ -23,82 +27,127 @@ function intersectMatches(wordMatches: readonly WordMatches[]): number[] {
   );
 }
 
-function uniteMatches(wordMatches: readonly WordMatches[]): number[] {
-  const rowIdLists = wordMatches.map(({rowIds}) => rowIds);
-  return Array.from(new Set(([] as number[]).concat(...rowIdLists)));
+/** Returns the rows that match at least `minWordCount` words. */
+function uniteMatches(
+  wordMatches: readonly WordMatches[],
+  minWordCount: number,
+): number[] {
+  const wordCounts = new Uint8Array(wordMatches[0]?.scores.length ?? 0);
+  return wordMatches.reduce<number[]>(
+    (united, {rowIds}) =>
+      united.concat(
+        rowIds.filter(
+          rowId => ++(wordCounts[rowId] as number) === minWordCount,
+        ),
+      ),
+    [],
+  );
 }
 
-/** Orders `rowIds` by the sum of their word scores, each multiplied by the word's rarity (IDF). */
-async function rankRows(
-  {database}: SearchContext,
+/**
+ * Returns, for each of `rowIds`, the mean of its word scores weighted by the words' rarity (IDF).
+ * The mean is of square roots, so matching every word fairly beats matching one of them well.
+ */
+function combineScores(
   rowIds: readonly number[],
   wordMatches: readonly WordMatches[],
-): Promise<number[]> {
-  const {rowCount, productCount} = database.manifest;
-  const totals = new Float32Array(rowCount);
-  for (const {rowIds: wordRowIds, scores} of wordMatches) {
-    const factor =
-      SCORE_PRECISION * Math.log(1 + productCount / wordRowIds.length);
-    const scoredRowIds =
-      wordRowIds.length < rowIds.length ? wordRowIds : rowIds;
-    for (let index = 0, length = scoredRowIds.length; index < length; index++) {
-      const rowId = scoredRowIds[index] as number;
-      (totals[rowId] as number) += (scores[rowId] as number) * factor;
+  productCount: number,
+): number[] {
+  const [firstWord, ...otherWords] = wordMatches;
+  if (firstWord && otherWords.length === 0) {
+    return rowIds.map(rowId => firstWord.scores[rowId] as number);
+  }
+  const sums = rowIds.map(() => 0);
+  let totalWeight = 0;
+  // A short query is a phrase, whose last word names the kind of product.
+  const headWord =
+    wordMatches.length < LONG_QUERY_WORD_COUNT ? wordMatches.at(-1) : null;
+  for (const word of wordMatches) {
+    const {scores} = word;
+    const rarity = Math.log(1 + productCount / (1 + word.rowIds.length));
+    const weight = word === headWord ? rarity * HEAD_WORD_FACTOR : rarity;
+    totalWeight += weight;
+    for (let index = 0, length = rowIds.length; index < length; index++) {
+      const score = scores[rowIds[index] as number];
+      if (score) {
+        (sums[index] as number) += Math.sqrt(score) * weight;
+      }
     }
   }
-  const [topRowIds = []] = await database.indexes.lists.readPostings(['top']);
-  topRowIds.forEach(rowId => ((totals[rowId] as number) *= TOP_PRODUCT_FACTOR));
-  const integerTotals = new Int32Array(totals);
-  const ranks = rowIds.map(
-    rowId => MAX_RANK - (integerTotals[rowId] as number),
+  return sums.map(sum => Math.round((sum / totalWeight) ** 2));
+}
+
+function rankRows(
+  {database, boosts}: SearchContext,
+  rowIds: readonly number[],
+  wordMatches: readonly WordMatches[],
+): number[] {
+  const ranks = combineScores(
+    rowIds,
+    wordMatches,
+    database.manifest.productCount,
+  ).map(
+    (score, index) =>
+      MAX_RANK - score * (boosts[rowIds[index] as number] as number),
   );
   return sortIndexesByRank(ranks).map(index => rowIds[index] as number);
 }
 
-/**
- * Returns the rows that match `text`, best first, after any exact code or barcode match. The
- * search widens only while no product has every word: first the words that match nothing are
- * matched loosely, then all words are, and last a product needs only some of them.
- */
+/** Rematches the words that match nothing and then, if no row has every word, the others. */
+async function loosenMatches(
+  context: SearchContext,
+  words: readonly QueryWord[],
+  strictMatches: readonly WordMatches[],
+): Promise<WordMatches[]> {
+  const wordMatches = [...strictMatches];
+  for (const isKnownWordPass of [false, true]) {
+    for (const [index, word] of words.entries()) {
+      if (Boolean(strictMatches[index]?.rowIds.length) === isKnownWordPass) {
+        wordMatches[index] = await matchWordLoosely(context, word);
+      }
+    }
+    if (intersectMatches(wordMatches).length > 0) {
+      break;
+    }
+  }
+  return wordMatches;
+}
+
+/** Returns the rows that match `text`, best first, after any exact code or barcode match. */
 export async function searchRows(
   context: SearchContext,
   text: string,
 ): Promise<RankedRows> {
   const codeRowIds = await context.database.findRowsByCode(text);
   const words = parseQuery(text);
-  const wordMatches: WordMatches[] = [];
+  let wordMatches: WordMatches[] = [];
   for (const word of words) {
     wordMatches.push(await matchWordStrictly(context, word));
   }
-  let rowIds = intersectMatches(wordMatches);
-  if (codeRowIds.length > 0) {
-    const otherRowIds = rowIds.filter(rowId => !codeRowIds.includes(rowId));
-    return {
-      rowIds: codeRowIds.concat(
-        await rankRows(context, otherRowIds, wordMatches),
-      ),
-      isPartialMatch: false,
-    };
+  let completeRowIds = intersectMatches(wordMatches);
+  if (completeRowIds.length === 0 && codeRowIds.length === 0) {
+    wordMatches = await loosenMatches(context, words, wordMatches);
+    completeRowIds = intersectMatches(wordMatches);
   }
 
-  const unknownWords = words.filter(
-    (_, index) => wordMatches[index]?.rowIds.length === 0,
-  );
-  const knownWords = words.filter(word => !unknownWords.includes(word));
-  for (const looseWords of [unknownWords, knownWords]) {
-    if (rowIds.length === 0) {
-      for (const word of looseWords) {
-        wordMatches[words.indexOf(word)] = await matchWordLoosely(
-          context,
-          word,
-        );
-      }
-      rowIds = intersectMatches(wordMatches);
-    }
+  const appendRanked = (listed: number[], candidates: number[]): number[] => {
+    const others =
+      listed.length > 0
+        ? candidates.filter(rowId => !listed.includes(rowId))
+        : candidates;
+    return listed.concat(rankRows(context, others, wordMatches));
+  };
+  const rowIds = appendRanked(codeRowIds, completeRowIds);
+  if (rowIds.length === 0) {
+    const partialRowIds = appendRanked([], uniteMatches(wordMatches, 1));
+    return {rowIds: partialRowIds, isPartialMatch: partialRowIds.length > 0};
   }
-  const matchingRowIds = rowIds.length > 0 ? rowIds : uniteMatches(wordMatches);
+  const listsNearMatches =
+    words.length >= LONG_QUERY_WORD_COUNT && rowIds.length < MIN_RESULT_COUNT;
   return {
-    rowIds: await rankRows(context, matchingRowIds, wordMatches),
-    isPartialMatch: matchingRowIds.length > rowIds.length,
+    rowIds: listsNearMatches
+      ? appendRanked(rowIds, uniteMatches(wordMatches, words.length - 1))
+      : rowIds,
+    isPartialMatch: false,
   };
 }

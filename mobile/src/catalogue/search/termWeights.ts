@@ -1,23 +1,30 @@
-import type {Product} from '@voltagora/domain';
-import {BRAND_SPEC_KEY} from '@voltagora/domain';
-import {isAlphabetic, normalizeText, parseToken, splitWords} from './tokenizer';
+import {UNIT_SCALES} from '../units';
+import {
+  isAlphabetic,
+  isNumeric,
+  normalizeText,
+  parseToken,
+  splitWords,
+} from './tokenizer';
 
 /** Every weight is an integer from 1 to WEIGHT_RANGE - 1. */
 export const WEIGHT_RANGE = 64;
 
-/** The last word of a phrase names the kind of product: `bag` in `Laptop Bag`. */
-export const HEAD_WEIGHT = 44;
-const BRAND_WEIGHT = 52;
-const NAME_WEIGHT = 34;
+export const BRAND_WEIGHT = 52;
+/** For the product code and spec values. */
+export const DETAIL_WEIGHT = 22;
+/** The last noun of a phrase names the kind of product: `bag` in `Laptop Bag`. */
+const HEAD_WEIGHT = 46;
+const NAME_WEIGHT = 32;
 /** After `for` or `with`, a name describes another product: `laptop` in `Bag for Laptop`. */
 const COMPLEMENT_WEIGHT = 20;
-const CODE_WEIGHT = 30;
-const SPEC_WEIGHT = 22;
-/** Each term of a name gains this much, less one for each word of the name. */
+const FRAGMENT_WEIGHT = 18;
+/** Each word of a name gains this much, less one for each word that the name has. */
 const MAX_BREVITY_BONUS = 16;
-const FRAGMENT_FACTOR = 0.6;
 
-const PHRASE_SEPARATOR_PATTERN = / [-&/|] | and |, |[():;]/;
+/** These apply to a chunk: the text between two spaces. */
+const PHRASE_START_PATTERN = /^(\(|and$)/;
+const PHRASE_END_PATTERN = /[-,&/|:;)]$/;
 export const COMPLEMENT_MARKERS: ReadonlySet<string> = new Set([
   'for',
   'with',
@@ -25,116 +32,113 @@ export const COMPLEMENT_MARKERS: ReadonlySet<string> = new Set([
   'με',
 ]);
 
-/** The highest weight of each term. */
-export type TermWeights = Map<string, number>;
-
-interface AnalyzedWord {
-  /** The whole word and its segments. */
+interface Word {
+  role: 'noun' | 'number' | 'unit' | 'model' | 'marker' | 'separator';
+  /** The whole word, and then its segments. */
   terms: readonly string[];
-  /** Pieces of a segment, which match with a lower weight: `1000` and `xm5` in `1000XM5`. */
+  /** Pieces of a segment: `1000`, `xm` and `xm5` in `1000XM5`. */
   fragments: readonly string[];
-  canBeHead: boolean;
 }
 
-function analyzeWord(word: string): AnalyzedWord {
-  const {term, segments, runs} = parseToken(word);
-  const fragments =
-    runs.length > segments.length
-      ? runs.filter(run => run.length > 1 || !isAlphabetic(run))
-      : [];
-  if (fragments.length > 0 && runs.length > 2) {
-    fragments.push(runs.slice(-2).join(''));
+const SEPARATOR: Word = {role: 'separator', terms: [], fragments: []};
+
+function classifySimpleTerm(term: string): Word['role'] {
+  if (isNumeric(term)) {
+    return 'number';
   }
-  return {
-    terms: segments.length > 1 ? [term].concat(segments) : segments,
-    fragments,
-    canBeHead: isAlphabetic(term),
-  };
+  if (COMPLEMENT_MARKERS.has(term)) {
+    return 'marker';
+  }
+  return UNIT_SCALES.has(term) ? 'unit' : 'noun';
 }
 
-function raiseWeights(
-  weights: TermWeights,
-  terms: readonly string[],
-  weight: number,
-): void {
-  for (let index = 0; index < terms.length; index++) {
-    const term = terms[index] as string;
-    if (weight > (weights.get(term) ?? 0)) {
-      weights.set(term, weight);
+function analyzeWord(text: string): Word {
+  const {term, segments, runs} = parseToken(text);
+  if (runs.length === 1) {
+    return {role: classifySimpleTerm(term), terms: segments, fragments: []};
+  }
+  const terms = segments.length > 1 ? [term].concat(segments) : segments;
+  const fragments = runs.filter(
+    (run, index) =>
+      !segments.includes(run) &&
+      (run.length > 1 || (index === 0 && isNumeric(run))),
+  );
+  if (runs.length > 2) {
+    const ending = `${runs[runs.length - 2]}${runs[runs.length - 1]}`;
+    if (!segments.includes(ending)) {
+      fragments.push(ending);
     }
   }
+  return {role: isAlphabetic(term) ? 'noun' : 'model', terms, fragments};
 }
 
-function addWord(
-  weights: TermWeights,
-  word: AnalyzedWord,
-  weight: number,
-): void {
-  raiseWeights(weights, word.terms, weight);
-  if (word.fragments.length > 0) {
-    raiseWeights(weights, word.fragments, Math.round(weight * FRAGMENT_FACTOR));
+function analyzeChunk(chunk: string): Word[] {
+  const text = normalizeText(chunk);
+  const words = splitWords(text).map(analyzeWord);
+  if (PHRASE_START_PATTERN.test(text)) {
+    words.unshift(SEPARATOR);
   }
+  if (PHRASE_END_PATTERN.test(text.slice(-1))) {
+    words.push(SEPARATOR);
+  }
+  return words;
 }
 
-/** Turns text into weighted search terms. It memoizes words and spec values, since most recur. */
-export class ProductAnalyzer {
-  private readonly words = new Map<string, AnalyzedWord>();
-  private readonly values = new Map<string, AnalyzedWord[]>();
+/** Returns the search terms of a product code or a spec value. */
+export function listValueTerms(value: string): readonly string[] {
+  return splitWords(normalizeText(value))
+    .map(analyzeWord)
+    .reduce<readonly string[]>(
+      (all, {terms, fragments}) => all.concat(terms, fragments),
+      [],
+    );
+}
 
-  weighProductTerms({name, code, specs}: Product): TermWeights {
-    const weights = this.weighNameTerms(name);
-    this.addValue(weights, code, CODE_WEIGHT);
-    Object.keys(specs).forEach(key => {
-      const weight = key === BRAND_SPEC_KEY ? BRAND_WEIGHT : SPEC_WEIGHT;
-      this.addValue(weights, specs[key] as string, weight);
-    });
-    return weights;
-  }
+export type TermVisitor = (terms: readonly string[], weight: number) => void;
 
-  weighNameTerms(name: string): TermWeights {
-    const weights: TermWeights = new Map();
-    const phrases = normalizeText(name)
-      .split(PHRASE_SEPARATOR_PATTERN)
-      .map(splitWords);
-    const wordCount = phrases.reduce((sum, words) => sum + words.length, 0);
-    const bonus = Math.max(0, MAX_BREVITY_BONUS - wordCount);
-    let isComplement = false;
-    phrases.forEach(words => {
-      let head: AnalyzedWord | undefined;
-      words.forEach(text => {
-        const word = this.getWord(text);
-        isComplement ||= COMPLEMENT_MARKERS.has(text);
-        addWord(
-          weights,
-          word,
-          (isComplement ? COMPLEMENT_WEIGHT : NAME_WEIGHT) + bonus,
-        );
-        head = word.canBeHead && !isComplement ? word : head;
-      });
-      if (head) {
-        addWord(weights, head, HEAD_WEIGHT + bonus);
+/** Turns product names into weighted search terms. It memoizes chunks, since most recur. */
+export class NameAnalyzer {
+  private readonly wordsByChunk = new Map<string, Word[]>();
+
+  /** A term can be visited several times; its highest weight counts. */
+  visitTerms(name: string, visitTerms: TermVisitor): void {
+    const chunks = name.split(' ');
+    const bonus = Math.max(0, MAX_BREVITY_BONUS - chunks.length);
+    let weight = NAME_WEIGHT;
+    let previousWord = SEPARATOR;
+    let head: Word | null = null;
+    // The final comma ends the last phrase.
+    chunks.push(',');
+    for (let chunkIndex = 0; chunkIndex < chunks.length; chunkIndex++) {
+      const words = this.getWords(chunks[chunkIndex] as string);
+      for (let index = 0; index < words.length; index++) {
+        const word = words[index] as Word;
+        const {role, terms, fragments} = word;
+        if (role === 'noun' && weight === NAME_WEIGHT) {
+          head = word;
+        } else if (role === 'separator' && head) {
+          visitTerms(head.terms, HEAD_WEIGHT + bonus);
+          head = null;
+        } else if (role === 'marker') {
+          weight = COMPLEMENT_WEIGHT;
+        } else if (role === 'unit' && previousWord.role === 'number') {
+          visitTerms([`${previousWord.terms[0]}${terms[0]}`], weight + bonus);
+        }
+        visitTerms(terms, weight + bonus);
+        if (fragments.length > 0) {
+          visitTerms(fragments, FRAGMENT_WEIGHT + bonus);
+        }
+        previousWord = word;
       }
-    });
-    return weights;
+    }
   }
 
-  private addValue(weights: TermWeights, value: string, weight: number): void {
-    let words = this.values.get(value);
+  private getWords(chunk: string): Word[] {
+    let words = this.wordsByChunk.get(chunk);
     if (!words) {
-      words = splitWords(normalizeText(value)).map(text => this.getWord(text));
-      this.values.set(value, words);
+      words = analyzeChunk(chunk);
+      this.wordsByChunk.set(chunk, words);
     }
-    for (let index = 0; index < words.length; index++) {
-      addWord(weights, words[index] as AnalyzedWord, weight);
-    }
-  }
-
-  private getWord(text: string): AnalyzedWord {
-    let word = this.words.get(text);
-    if (!word) {
-      word = analyzeWord(text);
-      this.words.set(text, word);
-    }
-    return word;
+    return words;
   }
 }

@@ -19,10 +19,10 @@ const NON_ASCII_SYMBOL_PATTERN = /[^ -~\p{L}]/gu;
 const WORD_PATTERN =
   /(?:\d[.,](?=\d)|[a-z\d\x80-\uffff])+(?:[-_.'&](?:\d[.,](?=\d)|[a-z\d\x80-\uffff])+)*/g;
 const SEGMENT_PATTERN = /(?:\d\.(?=\d)|[a-z\d\x80-\uffff])+/g;
-const RUN_PATTERN = /[\d.]+|[^\d.]+/g;
+const RUN_PATTERN = /\d+(?:\.\d+)*|[a-z\x80-\uffff]+/g;
 const NUMBER_PATTERN = /^[\d.,]+$/;
 const DIGIT_PATTERN = /\d/;
-const NON_LETTER_PATTERN = /[^a-z\x80-\uffff]/;
+const SINGLE_RUN_PATTERN = /^(?:\d+|[a-z\x80-\uffff]+)$/;
 
 /** One word, in the forms that people type. The examples are for `WH-1000XM5`. */
 export interface Token {
@@ -83,15 +83,17 @@ export function splitWords(normalizedText: string): string[] {
 }
 
 export function parseToken(word: string): Token {
-  if (!NON_LETTER_PATTERN.test(word)) {
-    return {term: word, segments: [word], runs: [word]};
+  if (SINGLE_RUN_PATTERN.test(word)) {
+    const pieces = [word];
+    return {term: word, segments: pieces, runs: pieces};
   }
-  const segments = normalizeNumbers(word).match(SEGMENT_PATTERN) ?? [];
-  let runs: string[] = [];
-  for (const segment of segments) {
-    runs = runs.concat(segment.match(RUN_PATTERN) ?? []);
-  }
-  return {term: segments.join(''), segments, runs};
+  const text = normalizeNumbers(word);
+  const segments = text.match(SEGMENT_PATTERN) ?? [];
+  return {
+    term: segments.join(''),
+    segments,
+    runs: text.match(RUN_PATTERN) ?? [],
+  };
 }
 
 export function tokenizeText(text: string): Token[] {

@@ -20,10 +20,17 @@ import {PRODUCT_COLUMN, readColumn, serializeRowChanges} from './productTable';
 import type {SerializedShard, ShardStore} from './shardStore';
 import {serializeShard} from './shardStore';
 
+/** Counts the products directly in a category. `deviceCount` is those priced above a typical accessory. */
+export type CategoryCounts = readonly [
+  categoryId: string,
+  productCount: number,
+  deviceCount: number,
+];
+
 /** The collections that are each stored whole. */
 export interface Lists {
   categories: readonly Category[];
-  categoryCounts: readonly (readonly [categoryId: string, count: number])[];
+  categoryCounts: readonly CategoryCounts[];
   stores: readonly Store[];
   webOffers: readonly WebOffer[];
   newsletterIssues: readonly NewsletterIssue[];
@@ -53,16 +60,13 @@ export function listShardNames(prefix: string, count: number): string[] {
  */
 export class CatalogueDatabase {
   readonly shards: ShardStore;
-  readonly indexes: ProductIndexes;
+  indexes: ProductIndexes;
   manifest: Manifest;
 
   constructor(shards: ShardStore, manifest: Manifest) {
     this.shards = shards;
     this.manifest = manifest;
-    this.indexes = new ProductIndexes(
-      name =>
-        new PostingIndex(name, shards, () => this.readArray<Directory>(name)),
-    );
+    this.indexes = this.createIndexes();
   }
 
   readList<Name extends keyof Lists>(name: Name): Promise<Lists[Name]> {
@@ -126,7 +130,7 @@ export class CatalogueDatabase {
         {...this.manifest, journalLength: 0},
         directories,
       );
-      this.indexes.clearEdits();
+      this.indexes = this.createIndexes();
       await this.shards.discardShards(obsoleteNames);
     };
   }
@@ -147,6 +151,15 @@ export class CatalogueDatabase {
         }),
       );
     }
+  }
+
+  private createIndexes(): ProductIndexes {
+    return new ProductIndexes(
+      name =>
+        new PostingIndex(name, this.shards, () =>
+          this.readArray<Directory>(name),
+        ),
+    );
   }
 
   private async readArray<Value extends readonly unknown[]>(

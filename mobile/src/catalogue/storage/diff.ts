@@ -3,6 +3,8 @@ import {TimeSlicer} from '../timeSlicing';
 import type {CatalogueDatabase, Lists, Transaction} from './database';
 import type {RowChange} from './productTable';
 
+const MIN_DEVICE_PRICE_CENTS = 15_000;
+
 /** Compares as JSON: deep-equality libraries misread spec keys such as `constructor` and `valueOf`. */
 function hasSameContent(left: unknown, right: unknown): boolean {
   return JSON.stringify(left) === JSON.stringify(right);
@@ -34,28 +36,42 @@ export function mergeList<Item extends {id: string}>(
   return isUnchanged ? null : merged;
 }
 
+function hasDevicePrice(product: Product | null): boolean {
+  return product !== null && product.priceCents >= MIN_DEVICE_PRICE_CENTS;
+}
+
 async function diffCategoryCounts(
   database: CatalogueDatabase,
   changes: readonly RowChange[],
 ): Promise<Partial<Lists>> {
-  const moves = changes.filter(
-    ({previous, next}) => previous?.categoryId !== next?.categoryId,
+  const countChanges = changes.filter(
+    ({previous, next}) =>
+      previous?.categoryId !== next?.categoryId ||
+      hasDevicePrice(previous) !== hasDevicePrice(next),
   );
-  if (moves.length === 0) {
+  if (countChanges.length === 0) {
     return {};
   }
-  const counts = new Map(await database.readList('categoryCounts'));
-  const addToCount = (product: Product | null, increment: number): void => {
+  const storedCounts = await database.readList('categoryCounts');
+  const countsById = new Map(storedCounts.map(counts => [counts[0], counts]));
+  const addToCounts = (product: Product | null, increment: number): void => {
     if (product) {
       const {categoryId} = product;
-      counts.set(categoryId, (counts.get(categoryId) ?? 0) + increment);
+      const counts = countsById.get(categoryId) ?? [categoryId, 0, 0];
+      countsById.set(categoryId, [
+        categoryId,
+        counts[1] + increment,
+        counts[2] + (hasDevicePrice(product) ? increment : 0),
+      ]);
     }
   };
-  for (const {previous, next} of moves) {
-    addToCount(previous, -1);
-    addToCount(next, 1);
+  for (const {previous, next} of countChanges) {
+    addToCounts(previous, -1);
+    addToCounts(next, 1);
   }
-  return {categoryCounts: [...counts].filter(([, count]) => count > 0)};
+  return {
+    categoryCounts: [...countsById.values()].filter(counts => counts[1] > 0),
+  };
 }
 
 /** Returns the transaction that upserts `products` and deletes `deletedIds`. */

@@ -1,3 +1,4 @@
+import {findPartitionPoint} from '../sortedStrings';
 import type {ShardStore, SerializedShard} from './shardStore';
 import {serializeShard} from './shardStore';
 
@@ -15,24 +16,6 @@ export type DirectoryEntry = readonly [firstKey: string, leafName: string];
 /** The leaves of one index, in key order. */
 export type Directory = readonly DirectoryEntry[];
 
-/** Returns the first index below `length` for which `isBefore` is false, or `length`. */
-function findPartitionPoint(
-  length: number,
-  isBefore: (index: number) => boolean,
-): number {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (isBefore(middle)) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
 /** Returns the index in `directory` of the leaf that holds or would hold `key`. */
 export function findLeafIndex(directory: Directory, key: string): number {
   const nextIndex = findPartitionPoint(
@@ -40,14 +23,6 @@ export function findLeafIndex(directory: Directory, key: string): number {
     index => (directory[index] as DirectoryEntry)[0] <= key,
   );
   return Math.max(0, nextIndex - 1);
-}
-
-/** Returns the index of the first of the sorted `keys` that is not below `key`. */
-export function findKeyIndex(keys: readonly string[], key: string): number {
-  return findPartitionPoint(
-    keys.length,
-    index => (keys[index] as string) < key,
-  );
 }
 
 /** Packs entries, given in key order, into leaves whose names `currentDirectory` does not use. */

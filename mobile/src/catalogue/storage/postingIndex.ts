@@ -1,13 +1,18 @@
+import {findKeyIndex, sortStrings} from '../sortedStrings';
 import {TimeSlicer} from '../timeSlicing';
 import type {Directory, DirectoryEntry, Leaf} from './indexLeaves';
-import {findKeyIndex, findLeafIndex, LeafWriter} from './indexLeaves';
-import type {Postings} from './postings';
-import {applyEdits, decodePostings, encodePostings} from './postings';
+import {findLeafIndex, LeafWriter} from './indexLeaves';
+import type {PostingEdits, Postings} from './postings';
+import {
+  applyEdits,
+  decodePostings,
+  encodeEditedPostings,
+  REMOVAL_MARKER,
+} from './postings';
 import type {ShardStore} from './shardStore';
 
 const LAST_CODE_UNIT = '\uffff';
 const EMPTY_LEAF: Leaf = {keys: [], postings: []};
-const NO_POSTINGS: Postings = [];
 
 /**
  * A sorted map from string keys to postings, stored as a directory of small leaves.
@@ -17,7 +22,7 @@ export class PostingIndex {
   readonly name: string;
   private readonly shards: ShardStore;
   private readonly readDirectory: () => Promise<Directory>;
-  private readonly edits = new Map<string, number[]>();
+  private readonly edits = new Map<string, PostingEdits>();
 
   constructor(
     name: string,
@@ -29,23 +34,29 @@ export class PostingIndex {
     this.readDirectory = readDirectory;
   }
 
-  /** Returns whether `edit` is the first unmerged edit of `key`. */
-  addEdit(key: string, edit: number): boolean {
+  /** Returns whether this is the first edit of `key`. */
+  addEdit(key: string, posting: number, isRemoval: boolean): boolean {
     const edits = this.edits.get(key);
     if (edits === undefined) {
-      this.edits.set(key, [edit]);
+      this.edits.set(key, isRemoval ? [REMOVAL_MARKER, posting] : [posting]);
       return true;
     }
-    edits.push(edit);
+    if (isRemoval) {
+      edits.push(REMOVAL_MARKER);
+    }
+    edits.push(posting);
     return false;
+  }
+
+  /** Returns the edit list of `key`, for a caller that appends to it often. */
+  getEdits(key: string): PostingEdits {
+    const edits = this.edits.get(key) ?? [];
+    this.edits.set(key, edits);
+    return edits;
   }
 
   hasEdits(): boolean {
     return this.edits.size > 0;
-  }
-
-  clearEdits(): void {
-    this.edits.clear();
   }
 
   /** Returns the postings of each of `keys`; they are empty for an unknown key. */
@@ -117,7 +128,7 @@ export class PostingIndex {
     const directory = await this.readDirectory();
     const slicer = new TimeSlicer();
     const writer = new LeafWriter(this.shards, this.name, directory);
-    const editedKeys = await slicer.sortStrings(Array.from(this.edits.keys()));
+    const editedKeys = await sortStrings(Array.from(this.edits.keys()), slicer);
     let startIndex = 0;
     for (let index = 0; index < Math.max(directory.length, 1); index++) {
       const entry = directory[index];
@@ -157,18 +168,16 @@ export class PostingIndex {
         copyEntriesUntil(findKeyIndex(keys, key));
         stored = keys[index] === key ? postings[index++] : undefined;
       }
-      const merged = this.mergeEntry(key, stored);
-      if (merged.length > 0) {
-        writer.appendEntry(key, encodePostings(merged));
+      const merged = encodeEditedPostings(stored, this.edits.get(key) ?? []);
+      if (merged) {
+        writer.appendEntry(key, merged);
       }
     });
     copyEntriesUntil(keys.length);
   }
 
   private mergeEntry(key: string, encodedPostings?: string): Postings {
-    const stored = encodedPostings
-      ? decodePostings(encodedPostings)
-      : NO_POSTINGS;
+    const stored = decodePostings(encodedPostings);
     const edits = this.edits.get(key);
     return edits ? applyEdits(stored, edits) : stored;
   }

@@ -1,61 +1,57 @@
-/** Distinct non-negative integers in ascending order. */
+/** Non-negative integers that identify rows. */
 export type Postings = readonly number[];
 
-/** Edits in the order made: a posting to add, or `encodeRemoval(posting)`. */
-export type PostingEdits = readonly number[];
+/** Postings to add, in the order of the edits. A posting that follows REMOVAL_MARKER is removed. */
+export type PostingEdits = number[];
 
-/** Maps a posting to a negative edit, and that edit back to the posting. */
-export function encodeRemoval(posting: number): number {
-  return -1 - posting;
-}
+export const REMOVAL_MARKER = -1;
 
-/** Encodes `postings` as a JSON array of gaps, which the engine's native parser reads fastest. */
-export function encodePostings(postings: Postings): string {
-  const gaps = postings.slice();
-  for (let index = gaps.length - 1; index > 0; index--) {
-    (gaps[index] as number) -= gaps[index - 1] as number;
-  }
-  return JSON.stringify(gaps);
-}
-
-export function decodePostings(encoded: string): Postings {
-  const postings = JSON.parse(encoded) as number[];
-  const length = postings.length;
-  for (let index = 0, posting = 0; index < length; index++) {
-    posting += postings[index] as number;
-    postings[index] = posting;
-  }
-  return postings;
-}
-
-function isAppendOnly(postings: Postings, edits: PostingEdits): boolean {
-  let previous = postings.length > 0 ? (postings.at(-1) as number) : -1;
-  const length = edits.length;
-  for (let index = 0; index < length; index++) {
-    const edit = edits[index] as number;
-    if (edit <= previous) {
-      return false;
+/** Appends the same edit to each of `editLists`. */
+export function appendEdit(
+  editLists: readonly PostingEdits[],
+  posting: number,
+  isRemoval: boolean,
+): void {
+  for (let index = 0, length = editLists.length; index < length; index++) {
+    const edits = editLists[index] as PostingEdits;
+    if (isRemoval) {
+      edits.push(REMOVAL_MARKER);
     }
-    previous = edit;
+    edits.push(posting);
   }
-  return true;
 }
 
 export function applyEdits(postings: Postings, edits: PostingEdits): Postings {
-  if (isAppendOnly(postings, edits)) {
+  if (!edits.includes(REMOVAL_MARKER)) {
     return postings.concat(edits);
   }
-  const edited = new Set<number>();
+  const edited = new Set(edits);
   const added = new Set<number>();
-  for (const edit of edits) {
-    if (edit < 0) {
-      edited.add(encodeRemoval(edit));
-      added.delete(encodeRemoval(edit));
+  for (let index = 0; index < edits.length; index++) {
+    if (edits[index] === REMOVAL_MARKER) {
+      added.delete(edits[++index] as number);
     } else {
-      edited.add(edit);
-      added.add(edit);
+      added.add(edits[index] as number);
     }
   }
   const retained = postings.filter(posting => !edited.has(posting));
+  // Sorting keeps an edited product at its position in lists.
   return Array.from(new Uint32Array(retained.concat([...added])).sort());
+}
+
+/** Postings are plain JSON: without a JIT, the native parser beats any denser encoding. */
+export function decodePostings(encoded: string | undefined): Postings {
+  return encoded ? (JSON.parse(encoded) as Postings) : [];
+}
+
+/** Returns `encoded` with `edits` applied, or null when no posting remains. */
+export function encodeEditedPostings(
+  encoded: string | undefined,
+  edits: PostingEdits,
+): string | null {
+  const postings =
+    encoded || edits.includes(REMOVAL_MARKER)
+      ? applyEdits(decodePostings(encoded), edits)
+      : edits;
+  return postings.length > 0 ? JSON.stringify(postings) : null;
 }

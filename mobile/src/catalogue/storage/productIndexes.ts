@@ -1,10 +1,11 @@
 import type {Product} from '@voltagora/domain';
 import {normalizeBarcode, normalizeProductCode} from '@voltagora/domain';
-import {ProductAnalyzer, WEIGHT_RANGE} from '../search/termWeights';
-import {isAlphabetic} from '../search/tokenizer';
+import {getOrCreateMap} from '../nestedMaps';
+import {SearchIndex} from '../search/searchIndex';
 import {TimeSlicer} from '../timeSlicing';
 import type {PostingIndex} from './postingIndex';
-import {encodeRemoval} from './postings';
+import type {PostingEdits} from './postings';
+import {appendEdit} from './postings';
 import type {RowChange} from './productTable';
 
 /** The domain schemas reject NUL in any text. */
@@ -40,7 +41,7 @@ export function affectsIndexes({previous, next}: RowChange): boolean {
   );
 }
 
-/** The indexes derived from the product rows. A posting is a row id unless stated otherwise. */
+/** The indexes derived from the rows, from one checkpoint to the next. A posting is a row id. */
 export class ProductIndexes {
   /** By `Product.id`. */
   readonly ids: PostingIndex;
@@ -50,77 +51,76 @@ export class ProductIndexes {
   readonly lists: PostingIndex;
   /** By category id, spec key and spec value, joined by KEY_SEPARATOR. */
   readonly specs: PostingIndex;
-  /** By search term. A posting is `rowId * WEIGHT_RANGE + weight`. */
-  readonly terms: PostingIndex;
-  /** The alphabetic search terms, as keys only: a small list to scan for typo corrections. */
-  readonly words: PostingIndex;
-  private analyzer = new ProductAnalyzer();
+  readonly search: SearchIndex;
+  private readonly allIndexes: PostingIndex[] = [];
+  private readonly specEdits = new Map<
+    string,
+    Map<string, Map<string, PostingEdits>>
+  >();
 
   constructor(createIndex: (name: string) => PostingIndex) {
-    this.ids = createIndex('ids');
-    this.codes = createIndex('codes');
-    this.lists = createIndex('lists');
-    this.specs = createIndex('specs');
-    this.terms = createIndex('terms');
-    this.words = createIndex('words');
+    const addIndex = (name: string): PostingIndex => {
+      const index = createIndex(name);
+      this.allIndexes.push(index);
+      return index;
+    };
+    this.ids = addIndex('ids');
+    this.codes = addIndex('codes');
+    this.lists = addIndex('lists');
+    this.specs = addIndex('specs');
+    this.search = new SearchIndex(addIndex);
   }
 
   listEditedIndexes(): PostingIndex[] {
-    const {ids, codes, lists, specs, terms, words} = this;
-    return [ids, codes, lists, specs, terms, words].filter(index =>
-      index.hasEdits(),
-    );
-  }
-
-  clearEdits(): void {
-    this.listEditedIndexes().forEach(index => index.clearEdits());
-    this.analyzer = new ProductAnalyzer();
+    return this.allIndexes.filter(index => index.hasEdits());
   }
 
   async applyChanges(changes: readonly RowChange[]): Promise<void> {
     await new TimeSlicer().visitItems(changes, ({rowId, previous, next}) => {
       if (previous) {
-        this.editKeys(previous, encodeRemoval(rowId));
-        this.editTerms(previous, rowId, true);
+        this.editProduct(previous, rowId, true);
       }
       if (next) {
-        this.editKeys(next, rowId);
-        this.editTerms(next, rowId, false);
+        this.editProduct(next, rowId, false);
       }
     });
   }
 
-  private editKeys(product: Product, edit: number): void {
-    this.ids.addEdit(product.id, edit);
-    this.codes.addEdit(formatCodeKey(product.code), edit);
-    for (const barcode of product.barcodes) {
-      this.codes.addEdit(formatBarcodeKey(barcode), edit);
-    }
-    this.lists.addEdit(CATEGORY_LIST_PREFIX + product.categoryId, edit);
+  private editProduct(
+    product: Product,
+    rowId: number,
+    isRemoval: boolean,
+  ): void {
+    const {ids, codes, lists, search} = this;
+    ids.addEdit(product.id, rowId, isRemoval);
+    codes.addEdit(formatCodeKey(product.code), rowId, isRemoval);
+    product.barcodes.forEach(barcode =>
+      codes.addEdit(formatBarcodeKey(barcode), rowId, isRemoval),
+    );
+    lists.addEdit(CATEGORY_LIST_PREFIX + product.categoryId, rowId, isRemoval);
     if (product.isTop) {
-      this.lists.addEdit('top', edit);
+      lists.addEdit('top', rowId, isRemoval);
     }
     if (product.isNew) {
-      this.lists.addEdit('new', edit);
+      lists.addEdit('new', rowId, isRemoval);
     }
-    const prefix = product.categoryId + KEY_SEPARATOR;
-    Object.keys(product.specs).forEach(key =>
-      this.specs.addEdit(
-        prefix + key + KEY_SEPARATOR + product.specs[key],
-        edit,
-      ),
-    );
+    appendEdit(this.getSpecEdits(product), rowId, isRemoval);
+    search.editProduct(product, rowId, isRemoval);
   }
 
-  private editTerms(product: Product, rowId: number, isRemoval: boolean): void {
-    const {terms, words} = this;
-    const firstPosting = rowId * WEIGHT_RANGE;
-    this.analyzer.weighProductTerms(product).forEach((weight, term) => {
-      const posting = firstPosting + weight;
-      const edit = isRemoval ? encodeRemoval(posting) : posting;
-      if (terms.addEdit(term, edit) && isAlphabetic(term)) {
-        words.addEdit(term, 0);
+  /** Caches by each part of the key, which is several times faster than joining and hashing it. */
+  private getSpecEdits({categoryId, specs}: Product): PostingEdits[] {
+    const editsByKey = getOrCreateMap(this.specEdits, categoryId);
+    return Object.keys(specs).map(key => {
+      const value = specs[key] as string;
+      let edits = editsByKey.get(key)?.get(value);
+      if (!edits) {
+        edits = this.specs.getEdits(
+          [categoryId, key, value].join(KEY_SEPARATOR),
+        );
+        getOrCreateMap(editsByKey, key).set(value, edits);
       }
+      return edits;
     });
   }
 }
