@@ -116,6 +116,9 @@ export function createCatalogueWriter({
         if (!changesContent(transaction)) {
           return;
         }
+        if (access.corruptionError) {
+          throw access.corruptionError;
+        }
         if (!hasStoredManifest()) {
           await resetDatabase();
         }

@@ -1,4 +1,4 @@
-import {MAX_PRODUCT_LOOKUP_IDS} from '@voltagora/domain';
+import {MAX_PRODUCT_LOOKUP_IDS, productWireSchema} from '@voltagora/domain';
 import {Mutex} from 'async-mutex';
 import type {PricedProduct} from '../catalogue/types';
 import {SyncScheduler} from './syncScheduler';
@@ -29,7 +29,8 @@ export function createCatalogueSync(
 
   async function lookUpCode(code: string): Promise<PricedProduct | null> {
     const localProduct = await repository.findProductByCode(code);
-    if (localProduct || isOffline() || code.trim() === '') {
+    const isValidCode = productWireSchema.shape.code.safeParse(code).success;
+    if (localProduct || isOffline() || !isValidCode) {
       return localProduct;
     }
     await queue.runExclusive(async () =>

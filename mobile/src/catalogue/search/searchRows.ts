@@ -3,6 +3,8 @@ import type {QueryWord} from './queryWords';
 import {parseQuery} from './queryWords';
 import type {SearchContext} from './searchContext';
 import type {WordMatches} from './termMatcher';
+import {isAlphabetic} from './tokenizer';
+import {allowsTypo} from './typos';
 import {matchWordLoosely, matchWordStrictly} from './wordMatcher';
 
 /** Above any boosted score. */
@@ -93,6 +95,10 @@ function rankRows(
   return sortIndexesByRank(ranks).map(index => rowIds[index] as number);
 }
 
+function isCorrectableWord(word: QueryWord): boolean {
+  return isAlphabetic(word.term) && allowsTypo(word);
+}
+
 /** Rematches the words that match nothing and then, if no row has every word, the others. */
 async function loosenMatches(
   context: SearchContext,
@@ -126,8 +132,13 @@ export async function searchRows(
   }
   let completeRowIds = intersectMatches(wordMatches);
   if (completeRowIds.length === 0 && codeRowIds.length === 0) {
+    // A product that only resembles a word that exists, as `stitch` does `switch`, lacks that word.
+    const requiredMatches = wordMatches.filter(
+      ({rowIds}, index) =>
+        rowIds.length > 0 && isCorrectableWord(words[index] as QueryWord),
+    );
     wordMatches = await loosenMatches(context, words, wordMatches);
-    completeRowIds = intersectMatches(wordMatches);
+    completeRowIds = intersectMatches([...wordMatches, ...requiredMatches]);
   }
 
   const appendRanked = (listed: number[], candidates: number[]): number[] => {

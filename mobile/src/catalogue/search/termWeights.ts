@@ -22,9 +22,10 @@ const FRAGMENT_WEIGHT = 18;
 /** Each word of a name gains this much, less one for each word that the name has. */
 const MAX_BREVITY_BONUS = 16;
 
+const DIGITS_PATTERN = /^\d+$/;
 /** These apply to a chunk: the text between two spaces. */
 const PHRASE_START_PATTERN = /^(\(|and$)/;
-const PHRASE_END_PATTERN = /[-,&/|:;)]$/;
+const PHRASE_END_PATTERN = /[-,&/|;)]$/;
 export const COMPLEMENT_MARKERS: ReadonlySet<string> = new Set([
   'for',
   'with',
@@ -86,6 +87,9 @@ function analyzeChunk(chunk: string): Word[] {
 
 /** Returns the search terms of a product code or a spec value. */
 export function listValueTerms(value: string): readonly string[] {
+  if (DIGITS_PATTERN.test(value)) {
+    return [value];
+  }
   return splitWords(normalizeText(value))
     .map(analyzeWord)
     .reduce<readonly string[]>(
@@ -110,7 +114,8 @@ export class NameAnalyzer {
     // The final comma ends the last phrase.
     chunks.push(',');
     for (let chunkIndex = 0; chunkIndex < chunks.length; chunkIndex++) {
-      const words = this.getWords(chunks[chunkIndex] as string);
+      const chunk = chunks[chunkIndex] as string;
+      const words = this.wordsByChunk.get(chunk) ?? this.addChunk(chunk);
       for (let index = 0; index < words.length; index++) {
         const word = words[index] as Word;
         const {role, terms, fragments} = word;
@@ -133,12 +138,9 @@ export class NameAnalyzer {
     }
   }
 
-  private getWords(chunk: string): Word[] {
-    let words = this.wordsByChunk.get(chunk);
-    if (!words) {
-      words = analyzeChunk(chunk);
-      this.wordsByChunk.set(chunk, words);
-    }
+  private addChunk(chunk: string): Word[] {
+    const words = analyzeChunk(chunk);
+    this.wordsByChunk.set(chunk, words);
     return words;
   }
 }

@@ -8,6 +8,7 @@ import {listInflections, listSynonyms} from './wordForms';
 
 /** A shorter prefix starts some code or spec value of most products. */
 const MIN_DETAIL_PREFIX_LENGTH = 3;
+const MIN_COMPOUND_PART_LENGTH = 3;
 const SPLIT_SCORE_FACTOR = 0.7;
 
 /** Adds to `matches` the other rows that have each of `pieces` as a term. */
@@ -85,6 +86,25 @@ async function addCorrections(
   }
 }
 
+/** Returns two indexed words that together spell `term`, as in `powerbank`, or none. */
+async function splitCompound(
+  {database}: SearchContext,
+  term: string,
+): Promise<string[]> {
+  for (
+    let index = MIN_COMPOUND_PART_LENGTH;
+    index <= term.length - MIN_COMPOUND_PART_LENGTH;
+    index++
+  ) {
+    const parts = [term.slice(0, index), term.slice(index)];
+    const postings = await database.indexes.search.words.readPostings(parts);
+    if (postings.every(({length}) => length > 0)) {
+      return parts;
+    }
+  }
+  return [];
+}
+
 async function matchSelectedTerms(
   context: SearchContext,
   selector: TermSelector,
@@ -105,7 +125,7 @@ export function matchWordStrictly(
   return matchSelectedTerms(context, selectTerms(word), word);
 }
 
-/** Also matches `word` with one typo, as a short prefix, or split between its letters and digits. */
+/** Also matches `word` with one typo, as a short prefix, or split where it has no punctuation. */
 export async function matchWordLoosely(
   context: SearchContext,
   word: QueryWord,
@@ -118,8 +138,10 @@ export async function matchWordLoosely(
     await addCorrections(context, selector, word);
   }
   const matches = await matchSelectedTerms(context, selector, word);
-  if (word.runs.length > word.segments.length) {
-    await addSplitMatches(context, matches, word.runs);
+  const pieces =
+    word.runs.length > 1 ? word.runs : await splitCompound(context, word.term);
+  if (pieces.length > word.segments.length) {
+    await addSplitMatches(context, matches, pieces);
   }
   return matches;
 }
