@@ -1,6 +1,9 @@
+import {subtle} from 'node:crypto';
 import {errors, jwtVerify, SignJWT} from 'jose';
+import type {ServerConfig} from '../../config';
 import type {ServerContext} from '../../context';
 import {ApiError} from '../../http/ApiError';
+import {memoizeByOwner} from '../../memoize';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 const ALGORITHM = 'HS256';
@@ -16,7 +19,18 @@ interface AccessTokenClaims extends Customer {
   generation: number;
 }
 
-export function signAccessToken(
+// Given the secret's bytes, jose would import the key again for every request.
+const getSigningKey = memoizeByOwner(({jwtSecret}: ServerConfig) =>
+  subtle.importKey(
+    'raw',
+    Buffer.from(jwtSecret),
+    {name: 'HMAC', hash: 'SHA-256'},
+    false,
+    ['sign', 'verify'],
+  ),
+);
+
+export async function signAccessToken(
   context: ServerContext,
   {userId, sessionId, generation}: AccessTokenClaims,
 ): Promise<string> {
@@ -26,7 +40,7 @@ export function signAccessToken(
     .setSubject(userId)
     .setIssuedAt(now)
     .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(Buffer.from(context.config.jwtSecret));
+    .sign(await getSigningKey(context.config));
 }
 
 /** Throws 401 `unauthorized` when `token` is malformed, forged or expired. */
@@ -37,7 +51,7 @@ export async function verifyAccessToken(
   try {
     const {payload} = await jwtVerify<{sub: string; sid: string; gen: number}>(
       token,
-      Buffer.from(context.config.jwtSecret),
+      await getSigningKey(context.config),
       {
         algorithms: [ALGORITHM],
         currentDate: context.getNow(),

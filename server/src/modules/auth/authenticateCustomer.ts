@@ -1,8 +1,18 @@
-import {and, eq, lt} from 'drizzle-orm';
+import {and, eq, lt, sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
+import type {Database} from '../../db/database';
 import {ApiError} from '../../http/ApiError';
+import {memoizeByOwner} from '../../memoize';
 import {verifyAccessToken, type Customer} from './accessToken';
 import {sessions} from './tables';
+
+const getSessionQuery = memoizeByOwner((db: Database) =>
+  db
+    .select({receivedGeneration: sessions.receivedGeneration})
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('select_session'),
+);
 
 /** Returns the customer of `accessToken`. Throws 401 `unauthorized` once its session has ended. */
 export async function authenticateCustomer(
@@ -13,11 +23,7 @@ export async function authenticateCustomer(
     context,
     accessToken,
   );
-  const isTokenSession = eq(sessions.id, customer.sessionId);
-  const [session] = await context.db
-    .select({receivedGeneration: sessions.receivedGeneration})
-    .from(sessions)
-    .where(isTokenSession);
+  const [session] = await getSessionQuery(context.db).execute(customer);
   if (!session) {
     throw new ApiError('unauthorized', 'the session has ended');
   }
@@ -25,7 +31,12 @@ export async function authenticateCustomer(
     await context.db
       .update(sessions)
       .set({receivedGeneration: generation})
-      .where(and(isTokenSession, lt(sessions.receivedGeneration, generation)));
+      .where(
+        and(
+          eq(sessions.id, customer.sessionId),
+          lt(sessions.receivedGeneration, generation),
+        ),
+      );
   }
   return customer;
 }

@@ -83,7 +83,8 @@ export async function requestPasswordReset(
     context.db,
     sendResetCodeJob,
     {email},
-    {jobKey: hashEmail(context, email)},
+    // Jobs run in order of `runAt`, so the code does not wait behind a backlog of order e-mails.
+    {jobKey: hashEmail(context, email), runAt: new Date(0)},
   );
 }
 

@@ -101,13 +101,14 @@ export async function findOrderByKey(
   userId: string,
   idempotencyKey: string,
 ): Promise<Order | undefined> {
-  const [row] = await executor
-    .select()
+  // Nearly every key is new, so the first query selects one column and not the whole order.
+  const [selector] = await executor
+    .select({reference: orders.id})
     .from(orders)
     .where(
       and(eq(orders.userId, userId), eq(orders.idempotencyKey, idempotencyKey)),
     );
-  return row && toOrder(row);
+  return selector && toOrder((await getOrderRecord(executor, selector)).row);
 }
 
 async function selectPage<Item>(
