@@ -7,6 +7,7 @@ import {
   getProductButtons,
   openCategory,
   readProductNames,
+  searchProducts,
   waitForCatalogue,
 } from './support/browsing';
 import {expect, test, type App} from './support/fixtures';
@@ -181,14 +182,14 @@ test('lists every value of a large facet, with a search field', async ({
 }) => {
   const app = await openApp();
   await waitForCatalogue(app);
-  await app.pressButton('See all Top Products');
+  await searchProducts(app, '2 years');
   await app.pressButton('Filters');
   await app
     .getByRole('group', {name: 'Brand'})
     .getByRole('button', {name: /^Show all/})
     .click();
   await app.saveScreenshots('facet-values');
-  await app.getByRole('searchbox').fill('NORV');
+  await app.getByRole('searchbox', {name: 'Search Brand'}).fill('NORV');
   await app.getByRole('dialog').getByRole('checkbox').click();
   await app.expectAccessible();
   await app.page.keyboard.press('Escape');

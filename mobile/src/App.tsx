@@ -61,6 +61,10 @@ function InstanceLoader({runtime}: AppProps): ReactNode {
 }
 
 export function App({runtime}: AppProps): ReactNode {
+  useEffect(() => {
+    void runtime.platform.links.getInitialUrl().then(runtime.openLink);
+  }, [runtime]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -3,6 +3,7 @@ import {openCatalogueRepository} from './catalogue/repository';
 import type {CatalogueReader} from './catalogue/types';
 import {
   connectionChanged,
+  routeRequested,
   selectConnectionType,
   stateRestored,
 } from './features/lifecycle/lifecycleSlice';
@@ -23,6 +24,7 @@ import {createToasts, type Toasts} from './services/toasts';
 import {restoreStore, type AppStore} from './store';
 import {createCatalogueSync} from './sync/catalogueSync';
 import type {CatalogueSync} from './sync/types';
+import {parseDeepLink} from './utils/deepLinks';
 
 /** What thunks, listeners and screens can use besides the store. */
 export interface AppServices {
@@ -48,6 +50,8 @@ export interface AppInstance {
 export interface AppRuntime {
   platform: PlatformServices;
   loadInstance(): Promise<AppInstance>;
+  /** Opens the screen of a deep link once the navigator is ready; ignores any other `url`. */
+  openLink(url: string | null): Promise<void>;
   runBackgroundTask(): Promise<void>;
 }
 
@@ -128,9 +132,18 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
     return instance;
   }
 
+  async function openLink(url: string | null): Promise<void> {
+    const route = url && parseDeepLink(url);
+    if (route) {
+      (await loadInstance()).store.dispatch(routeRequested(route));
+    }
+  }
+
+  platform.links.onIncomingUrl(openLink);
   return {
     platform,
     loadInstance,
+    openLink,
     runBackgroundTask: async () => {
       const {services} = await loadInstance();
       await services.flushState();

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../context/ServicesContext';
 import {usePdfFile, type PdfSource} from '../hooks/usePdfFile';
 import {getErrorMessage} from '../services/errorMessages';
@@ -32,11 +33,13 @@ export function PdfDocumentView({
       return null;
     case 'ready':
       return (
-        <PdfView
-          path={source.path}
-          title={title}
-          onError={() => setIsUnreadable(true)}
-        />
+        <View style={styles.viewer}>
+          <PdfView
+            path={source.path}
+            title={title}
+            onError={() => setIsUnreadable(true)}
+          />
+        </View>
       );
     case 'downloading':
       return (
@@ -66,3 +69,5 @@ export function PdfDocumentView({
       );
   }
 }
+
+const styles = StyleSheet.create({viewer: {flex: 1}});

@@ -8,32 +8,14 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {shallowEqual} from 'react-redux';
-import {usePlatform} from '../context/ServicesContext';
 import {useTheme} from '../context/ThemeContext';
 import {
   routeOpened,
-  routeRequested,
   selectRequestedRoute,
 } from '../features/lifecycle/lifecycleSlice';
 import {useAppDispatch, useAppSelector} from '../hooks/useAppStore';
-import {parseDeepLink} from '../utils/deepLinks';
 import {RootNavigator} from './RootNavigator';
 import type {RootRoute, RootStackParamList} from './routes';
-
-function useDeepLinks(): void {
-  const {links} = usePlatform();
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    function openLink(url: string | null): void {
-      const route = url && parseDeepLink(url);
-      if (route) {
-        dispatch(routeRequested(route));
-      }
-    }
-    void links.getInitialUrl().then(openLink);
-    return links.onIncomingUrl(openLink);
-  }, [dispatch, links]);
-}
 
 function createRouteAction(
   {name, params}: RootRoute,
@@ -57,7 +39,6 @@ export function AppNavigation(): ReactNode {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   const requestedRoute = useAppSelector(selectRequestedRoute);
-  useDeepLinks();
 
   useEffect(() => {
     if (isReady && requestedRoute) {

@@ -8,6 +8,11 @@ import {useAppSelector} from '../../hooks/useAppStore';
 import {RADII} from '../../theme';
 import {Icon, type IconName} from '../Icon';
 
+const SIZE_SEQUENCES: Record<ImageSize, readonly ImageSize[]> = {
+  list: ['list', 'detail'],
+  detail: ['detail', 'list'],
+};
+
 interface ProductImageProps {
   url: string | null | undefined;
   size?: ImageSize;
@@ -29,27 +34,23 @@ export function ProductImage({
   const {colors} = useTheme();
   // A failure holds for one URL and connection state, so the image loads again on reconnection.
   const attemptKey = `${useAppSelector(selectIsOffline)} ${url}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const [failures, setFailures] = useState({attemptKey, count: 0});
+  const failureCount = failures.attemptKey === attemptKey ? failures.count : 0;
+  // Offline, the other size can be cached when the preferred one is not.
+  const currentSize = SIZE_SEQUENCES[size][failureCount];
   return (
     <View
       aria-hidden
       style={[styles.frame, {backgroundColor: colors.imageBackground}, style]}>
-      {url && failedAttemptKey !== attemptKey ? (
+      {url && currentSize ? (
         <Image
-          source={getImageVariantUrl(url, size)}
+          key={currentSize}
+          source={getImageVariantUrl(url, currentSize)}
           recyclingKey={url}
           cachePolicy="memory-disk"
           contentFit={contentFit}
           accessibilityLabel=""
-          onError={() => setFailedAttemptKey(attemptKey)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : url && size === 'detail' ? (
-        // Offline, the list size is often cached when the detail size is not.
-        <ProductImage
-          url={url}
-          contentFit={contentFit}
-          fallbackIcon={fallbackIcon}
+          onError={() => setFailures({attemptKey, count: failureCount + 1})}
           style={StyleSheet.absoluteFill}
         />
       ) : (

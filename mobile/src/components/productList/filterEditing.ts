@@ -2,6 +2,7 @@ import {convertEurosToCents, formatPrice} from '@voltagora/domain';
 import type {Facet, ProductFilters, SpecSelection} from '../../catalogue/types';
 
 const PREVIEW_VALUE_COUNT = 9;
+const MAX_UNABRIDGED_VALUE_COUNT = 12;
 
 export interface FilterControlProps {
   filters: ProductFilters;
@@ -78,6 +79,9 @@ export function selectPreviewValues(
   {key, values}: Facet,
   filters: ProductFilters,
 ): Facet['values'] {
+  if (values.length <= MAX_UNABRIDGED_VALUE_COUNT) {
+    return values;
+  }
   const frequentValues = new Set(
     [...values]
       .sort((left, right) => right.count - left.count)

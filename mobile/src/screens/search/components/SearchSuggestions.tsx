@@ -65,7 +65,7 @@ export function SearchSuggestions({
         <ListRow
           icon="barcode-scan"
           title="Scan a barcode"
-          subtitle="The quickest way when the box is in your hand"
+          subtitle="Quickest with the box in your hand"
           onPress={() =>
             navigation.navigate('ScanTab', {screen: 'Scan', pop: true})
           }
