@@ -64,7 +64,13 @@ export function FormField<Input extends FieldValues, Output>({
   const {value, onChangeText} = useMaskedInputProps({
     value: field.value,
     mask: definition.mask,
-    onChangeText: (_maskedText, text) => field.onChange(text),
+    onChangeText: (_maskedText, text) => {
+      field.onChange(text);
+      // `onTouched` alone keeps the error of a field that has not been left yet.
+      if (error) {
+        void form.trigger(name);
+      }
+    },
   });
   const isSecret = definition.inputProps.secureTextEntry === true;
   return (

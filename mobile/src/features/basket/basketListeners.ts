@@ -116,6 +116,7 @@ export function addBasketListeners(startListening: StartListening): void {
       serverSyncRequested,
       basketSyncRequested,
       accountLineEdited,
+      editRejected,
       orderPlaced,
     ),
     // One sync runs at a time, and all triggers during it share the next one.

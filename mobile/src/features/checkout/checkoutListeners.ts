@@ -4,13 +4,14 @@ import type {StartListening} from '../../store';
 import {signedIn} from '../account/accountSlice';
 import {reviseAccount, runAccountTask} from '../account/accountThunks';
 import {prependAddress} from '../account/addresses';
+import {basketSyncRequested} from '../basket/basketSlice';
 import {serverSyncRequested} from '../lifecycle/lifecycleSlice';
 import {orderPlaced} from '../orders/ordersSlice';
 import {recoverPendingOrder} from './checkoutThunks';
 
 export function addCheckoutListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(serverSyncRequested, signedIn),
+    matcher: isAnyOf(serverSyncRequested, signedIn, basketSyncRequested),
     effect: (_action, {dispatch}) =>
       dispatch(runAccountTask(userId => dispatch(recoverPendingOrder(userId)))),
   });
