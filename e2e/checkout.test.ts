@@ -141,7 +141,7 @@ test('blocks an unavailable line, and asks to confirm a price that changed durin
   expect(await customer.listOrders()).toMatchObject([{totalCents: 5700}]);
 });
 
-test('returns to the same step with the typed address after a forced Sign In', async ({
+test('keeps the typed address through a relaunch, and the step through a forced Sign In', async ({
   openApp,
 }) => {
   const app = await openApp();
@@ -162,7 +162,12 @@ test('returns to the same step with the typed address after a forced Sign In', a
     Region: 'Macedonia',
   });
   await expect(app.getByRole('alert')).toHaveCount(0);
-  await app.getByRole('tab', {name: 'Review'}).click();
+  await expect
+    .poll(() => app.device.getStorageItem('persist:checkout'))
+    .toContain('Macedonia');
+  await app.relaunchApp();
+  await app.openTab('Basket');
+  await openReview(app);
 
   await customer.endOtherSessions();
   await app.pressButton(/^Place order/);

@@ -1,12 +1,15 @@
 import type {ReactNode} from 'react';
 import {signOut} from '../features/account/accountThunks';
-import {useAppDispatch} from '../hooks/useAppStore';
+import {selectHasUnsentEdits} from '../features/basket/basketSelectors';
+import {useAppDispatch, useAppSelector} from '../hooks/useAppStore';
+import {Banner} from './Banner';
 import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
 
 export function SignOutDialog(
   props: Pick<ConfirmDialogProps, 'isVisible' | 'onClose'>,
 ): ReactNode {
   const dispatch = useAppDispatch();
+  const hasUnsentEdits = useAppSelector(selectHasUnsentEdits);
   return (
     <ConfirmDialog
       {...props}
@@ -14,7 +17,14 @@ export function SignOutDialog(
       title="Sign out?"
       message="Your orders, addresses, saved basket and price alerts leave this phone and stay in your account."
       confirmLabel="Sign out"
-      onConfirm={() => dispatch(signOut())}
-    />
+      onConfirm={() => dispatch(signOut())}>
+      {hasUnsentEdits && (
+        <Banner
+          icon="basket-off-outline"
+          tone="warning"
+          message="Your latest basket changes haven’t reached your account yet, and will be lost."
+        />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -2,13 +2,14 @@ import {isOrderable, type BasketLine, type OrderLine} from '@voltagora/domain';
 import {useMemo} from 'react';
 import type {PricedProduct} from '../catalogue/types';
 import {selectBasketLines} from '../features/basket/basketSelectors';
+import {selectIsOffline} from '../features/lifecycle/lifecycleSlice';
 import {useAppSelector} from './useAppStore';
 import {useProductRefresh, useProducts} from './useProducts';
 
 export interface BasketItem extends BasketLine, OrderLine {
   product: PricedProduct | undefined;
-  /** `loading` while a product that this device lacks is being fetched. */
-  status: 'available' | 'unavailable' | 'loading';
+  /** `unknown` for a product that this device lacks, until the server has been asked. */
+  status: 'available' | 'unavailable' | 'unknown';
 }
 
 interface BasketItemsRead {
@@ -21,15 +22,15 @@ interface BasketItemsRead {
 function createItem(
   line: BasketLine,
   product: PricedProduct | undefined,
-  isPending: boolean,
+  placeholderName: string | null,
 ): BasketItem {
   if (!product) {
     return {
       ...line,
       product,
-      name: isPending ? 'Loading product…' : 'Unlisted product',
+      name: placeholderName ?? 'Unlisted product',
       unitPriceCents: line.priceAtAddCents,
-      status: isPending ? 'loading' : 'unavailable',
+      status: placeholderName ? 'unknown' : 'unavailable',
     };
   }
   return {
@@ -52,13 +53,17 @@ export function useBasketItems(): BasketItemsRead {
     retryRead,
   } = useProducts(productIds);
   const isPending = useProductRefresh(productIds) || isLoading;
+  const offlineName = useAppSelector(selectIsOffline)
+    ? 'Connect to see this product'
+    : null;
+  const placeholderName = isPending ? 'Loading product…' : offlineName;
   const items = useMemo(
     () =>
       products &&
       lines.map(line =>
-        createItem(line, products.get(line.productId), isPending),
+        createItem(line, products.get(line.productId), placeholderName),
       ),
-    [isPending, lines, products],
+    [lines, placeholderName, products],
   );
   return {items, hasFailed, retryRead};
 }

@@ -16,6 +16,8 @@ export interface Toasts {
   showError(error: unknown, onRetry: () => unknown): void;
   /** Clears `toast` unless a newer one has replaced it. */
   dismissToast(toast: Toast): void;
+  /** Clears the current toast, such as the error of an attempt that is being repeated. */
+  clearToast(): void;
   getCurrentToast(): Toast | null;
   subscribe(listener: () => void): Unsubscribe;
 }
@@ -72,6 +74,7 @@ export function createToasts(crashReporter: CrashReporter): Toasts {
         setToast(null);
       }
     },
+    clearToast: () => setToast(null),
     getCurrentToast: () => currentToast,
     subscribe: changes.subscribe,
   };

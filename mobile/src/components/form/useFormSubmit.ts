@@ -44,6 +44,7 @@ export function useFormSubmit<Input extends FieldValues, Output>({
   async function submitForm(): Promise<void> {
     if (!isSubmittingRef.current) {
       isSubmittingRef.current = true;
+      toasts.clearToast();
       await form.handleSubmit(values => onSubmit(values).catch(reportError))();
       isSubmittingRef.current = false;
     }

@@ -38,3 +38,8 @@ export function selectBasketItemCount(state: RootState): number {
 export function selectBasketQty(state: RootState, productId: string): number {
   return findLine(selectBasketLines(state), productId)?.qty ?? 0;
 }
+
+/** Returns whether a sign-out would discard edits. It keeps an unsent merge, as guest lines. */
+export function selectHasUnsentEdits(state: RootState): boolean {
+  return state.basket.pendingEdits.some(edit => edit.type !== 'merge');
+}

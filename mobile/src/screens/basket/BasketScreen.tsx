@@ -2,24 +2,19 @@ import {useFocusEffect} from '@react-navigation/native';
 import {calculateOrderTotals, MAX_BASKET_LINE_COUNT} from '@voltagora/domain';
 import {useCallback, type ReactNode} from 'react';
 import {LiveText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
 import {ErrorState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {OrderSummary} from '../../components/order/OrderSummary';
-import {UnavailableLinesBanner} from '../../components/order/UnavailableLinesBanner';
-import {Screen, ScreenScrollView} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ListSkeleton} from '../../components/Skeleton';
 import {selectBasketItemCount} from '../../features/basket/basketSelectors';
 import {basketSyncRequested} from '../../features/basket/basketSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {useBasketItems} from '../../hooks/useBasketItems';
-import {ERROR_MESSAGES} from '../../services/errorMessages';
 import {formatCount} from '../../utils/formatting';
 import {BasketFooter} from './components/BasketFooter';
-import {BasketLineCard} from './components/BasketLineCard';
+import {BasketList} from './components/BasketList';
 import {EmptyBasket} from './components/EmptyBasket';
-import {FreeDeliveryCard} from './components/FreeDeliveryCard';
 
 export function BasketScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -67,23 +62,7 @@ export function BasketScreen(): ReactNode {
     <Screen footer={<BasketFooter totals={totals} canCheckOut={canCheckOut} />}>
       {header}
       <OfflineBanner />
-      <ScreenScrollView>
-        <UnavailableLinesBanner
-          lines={items.filter(item => item.status === 'unavailable')}
-        />
-        {isOverLimit && (
-          <Banner
-            icon="alert-circle-outline"
-            tone="danger"
-            message={ERROR_MESSAGES.basket_limit_reached}
-          />
-        )}
-        {totals && <FreeDeliveryCard subtotalCents={totals.subtotalCents} />}
-        {items.map(item => (
-          <BasketLineCard key={item.productId} {...item} />
-        ))}
-        {totals && <OrderSummary totals={totals} />}
-      </ScreenScrollView>
+      <BasketList items={items} totals={totals} isOverLimit={isOverLimit} />
     </Screen>
   );
 }

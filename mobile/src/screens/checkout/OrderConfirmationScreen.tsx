@@ -1,4 +1,4 @@
-import {formatAddress, formatPrice, type Order} from '@voltagora/domain';
+import {formatPrice, type Order} from '@voltagora/domain';
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
@@ -11,6 +11,7 @@ import {Button} from '../../components/Button';
 import {GradientPanel} from '../../components/GradientPanel';
 import {IconTile} from '../../components/IconTile';
 import {ListRow, RowGroup} from '../../components/ListRow';
+import {describeAddress} from '../../components/order/deliveryText';
 import {OrderLoader} from '../../components/order/OrderLoader';
 import {OrderSummary} from '../../components/order/OrderSummary';
 import {Screen, ScreenScrollView} from '../../components/Screen';
@@ -73,7 +74,7 @@ export function OrderConfirmationScreen({
               <ListRow
                 icon="cash"
                 title={`Pay ${formatPrice(order.totalCents)} in cash`}
-                subtitle={`On delivery to ${formatAddress(order.address)}`}
+                subtitle={`On delivery to ${describeAddress(order.address)}`}
               />
               <ListRow
                 icon="truck-fast-outline"

@@ -30,8 +30,12 @@ export function useCheckoutForm(
     () =>
       subscribe({
         formState: {values: true},
-        callback: ({values}) =>
-          store.dispatch(draftChanged({userId: user.id, values})),
+        callback: ({values, name}) => {
+          // An event without `name` is not an edit. An untouched form stores no draft, so it follows the account.
+          if (name) {
+            store.dispatch(draftChanged({userId: user.id, values}));
+          }
+        },
       }),
     [store, subscribe, user.id],
   );

@@ -48,7 +48,7 @@ export function useOrderPlacement(items: BasketItem[]): OrderPlacement {
   // never changes unannounced and does not depend on the device clock. Later overrides win.
   const [overrides, setOverrides] = useState<LineOverride[]>(() =>
     items
-      .filter(item => item.status !== 'loading')
+      .filter(item => item.status !== 'unknown')
       .map(({productId, unitPriceCents}) => ({productId, unitPriceCents})),
   );
   const [rejectedIds, setRejectedIds] = useState<string[]>([]);
@@ -70,6 +70,7 @@ export function useOrderPlacement(items: BasketItem[]): OrderPlacement {
     details: CheckoutDetails,
     onRetry: () => void,
   ): Promise<void> {
+    toasts.clearToast();
     try {
       const outcome = await dispatch(
         placeOrder({

@@ -1,6 +1,7 @@
-import {formatAddress, type Address} from '@voltagora/domain';
+import {type Address} from '@voltagora/domain';
 import type {ReactNode} from 'react';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {describeAddress} from '../../../components/order/deliveryText';
 import {SignOutDialog} from '../../../components/SignOutDialog';
 import {
   reviseAccount,
@@ -78,7 +79,7 @@ export function AccountOverlay({
         <RemovalDialog
           {...props}
           title="Remove this address?"
-          subject={formatAddress(task.address)}
+          subject={describeAddress(task.address)}
           removal={reviseAccount(({addresses}) => ({
             addresses: removeAddress(addresses, task.address),
           }))}

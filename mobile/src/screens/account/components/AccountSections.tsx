@@ -1,4 +1,4 @@
-import {formatAddress, MAX_ADDRESS_COUNT, type User} from '@voltagora/domain';
+import {MAX_ADDRESS_COUNT, type User} from '@voltagora/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {HeadlinePanel} from '../../../components/HeadlinePanel';
@@ -8,6 +8,7 @@ import {
   RowGroup,
   type ListRowProps,
 } from '../../../components/ListRow';
+import {describeAddress} from '../../../components/order/deliveryText';
 import {OfflineNote} from '../../../components/OfflineNote';
 import {ScreenScrollView} from '../../../components/Screen';
 import type {AccountTask} from './AccountOverlay';
@@ -50,7 +51,7 @@ function AddressGroup({
         <RemovableRow
           key={index}
           icon="map-marker-outline"
-          title={formatAddress(address)}
+          title={describeAddress(address)}
           subtitle={address.region}
           onPress={() => onStartTask({type: 'editAddress', address})}
           onRemove={() => onStartTask({type: 'removeAddress', address})}

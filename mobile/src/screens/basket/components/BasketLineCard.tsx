@@ -19,30 +19,12 @@ import {useAppDispatch} from '../../../hooks/useAppStore';
 import type {BasketItem} from '../../../hooks/useBasketItems';
 import {SwipeToRemove} from './SwipeToRemove';
 
-function LineBadges({
-  product,
-  status,
-  priceAtAddCents,
-  unitPriceCents,
-}: BasketItem): ReactNode {
-  return (
-    <View style={styles.badges}>
-      {product && (
-        <Badge
-          {...getAvailabilityBadge(product)}
-          {...(status === 'unavailable' && {tone: 'danger'})}
-        />
-      )}
-      {!product && status === 'unavailable' && (
-        <Badge tone="danger" label="Not in the catalogue" />
-      )}
-      {status === 'available' && (
-        <PriceChangeBadge
-          previousCents={priceAtAddCents}
-          currentCents={unitPriceCents}
-        />
-      )}
-    </View>
+function AvailabilityBadge({product, status}: BasketItem): ReactNode {
+  const badge = product && getAvailabilityBadge(product);
+  return status === 'unavailable' ? (
+    <Badge tone="danger" label={badge?.label ?? 'Not in the catalogue'} />
+  ) : (
+    badge && <Badge {...badge} />
   );
 }
 
@@ -66,7 +48,7 @@ export const BasketLineCard = memo(function BasketLineCardView(
               <AppText variant="name" numberOfLines={3}>
                 {name}
               </AppText>
-              <LineBadges {...item} />
+              <AvailabilityBadge {...item} />
             </View>
           </Touchable>
           <IconButton
@@ -77,6 +59,12 @@ export const BasketLineCard = memo(function BasketLineCardView(
             style={styles.removeButton}
           />
         </View>
+        {status === 'available' && (
+          <PriceChangeBadge
+            previousCents={item.priceAtAddCents}
+            currentCents={unitPriceCents}
+          />
+        )}
         {status !== 'unavailable' && (
           <View style={styles.controls}>
             <QuantityStepper
@@ -107,7 +95,6 @@ const styles = StyleSheet.create({
   product: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
   image: {width: 72, height: 72},
   text: {flex: 1, gap: 6},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
   removeButton: {marginTop: -4, marginRight: -6},
   controls: {
     flexDirection: 'row',

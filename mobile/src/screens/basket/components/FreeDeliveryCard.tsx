@@ -7,7 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {LiveText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
-import {describeFreeDelivery} from '../../../components/order/freeDeliveryText';
+import {describeFreeDelivery} from '../../../components/order/deliveryText';
 import {ProgressBar} from '../../../components/ProgressBar';
 
 export function FreeDeliveryCard({

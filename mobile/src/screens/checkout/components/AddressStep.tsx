@@ -1,9 +1,10 @@
-import {formatAddress, type Address} from '@voltagora/domain';
+import {type Address} from '@voltagora/domain';
 import {useRef, useState, type ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {AddressFields} from '../../../components/form/AddressFields';
 import {FormField} from '../../../components/form/FormField';
 import {RadioRow, RowGroup} from '../../../components/ListRow';
+import {describeAddress} from '../../../components/order/deliveryText';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {
   EMPTY_ADDRESS,
@@ -44,7 +45,7 @@ export function AddressStep({
             <RadioRow
               key={index}
               icon="map-marker-outline"
-              title={formatAddress(address)}
+              title={describeAddress(address)}
               subtitle={address.region}
               isSelected={address === selectedAddress}
               onPress={() => selectAddress(address)}

@@ -1,7 +1,6 @@
 import {
   calculateFreeDeliveryShortfall,
   calculateOrderTotals,
-  formatAddress,
 } from '@voltagora/domain';
 import type {ReactNode} from 'react';
 import {useFormContext, useFormState} from 'react-hook-form';
@@ -11,7 +10,11 @@ import {
   RowGroup,
   type ListRowProps,
 } from '../../../components/ListRow';
-import {describeFreeDelivery} from '../../../components/order/freeDeliveryText';
+import {
+  describeAddress,
+  describeFreeDelivery,
+  describeRecipient,
+} from '../../../components/order/deliveryText';
 import {
   DOCUMENT_TYPES,
   formatInvoiceSummary,
@@ -46,8 +49,8 @@ export function ReviewStep({lines, onEdit}: ReviewStepProps): ReactNode {
       <RowGroup>
         <ListRow
           icon="map-marker-outline"
-          title={formatAddress(address)}
-          subtitle={`${recipient.name} · ${recipient.phone}`}
+          title={describeAddress(address)}
+          subtitle={describeRecipient(recipient)}
           {...(findInvalidField('Address', errors) &&
             describeInvalidStep('Delivery address'))}
           onPress={() => onEdit('Address')}

@@ -1,11 +1,10 @@
-import {
-  formatAddress,
-  formatPrice,
-  isOrderDocumentReady,
-  type Order,
-} from '@voltagora/domain';
+import {formatPrice, isOrderDocumentReady, type Order} from '@voltagora/domain';
 import type {ReactNode} from 'react';
 import {ListRow, RowGroup} from '../../../components/ListRow';
+import {
+  describeAddress,
+  describeRecipient,
+} from '../../../components/order/deliveryText';
 import {
   DOCUMENT_TYPES,
   formatInvoiceSummary,
@@ -38,8 +37,8 @@ export function OrderFacts({order}: {order: Order}): ReactNode {
     <RowGroup>
       <ListRow
         icon="map-marker-outline"
-        title={formatAddress(address)}
-        subtitle={`${recipient.name} · ${recipient.phone}`}
+        title={describeAddress(address)}
+        subtitle={describeRecipient(recipient)}
       />
       <ListRow
         icon="cash"
