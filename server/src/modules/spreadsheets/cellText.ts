@@ -1,5 +1,5 @@
 /** Text that an export prefixes with an apostrophe. It includes escaped text, so escaping is reversible. */
-export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+export const FORMULA_PATTERN = /^'*[=+\-@\t\r\n]/;
 
 const UNNORMALIZED_CHARACTER_PATTERN = /[^\n -~]/;
 
