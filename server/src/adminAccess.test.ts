@@ -15,12 +15,19 @@ afterAll(() => server.close());
 
 it('serves every admin route under /admin', () => {
   expect(adminRoutes).not.toEqual([]);
-  expect(listRoutes().filter(({auth}) => auth === 'admin')).toEqual(adminRoutes);
+  expect(listRoutes().filter(({auth}) => auth === 'admin')).toEqual(
+    adminRoutes,
+  );
 });
 
-it.each(adminRoutes)("$method $path refuses a missing key and a customer's token", async ({method, path}) => {
-  for (const agent of [server.api, customer.api]) {
-    const response = await agent[method](path.replace(':id', 'x')).expect(401);
-    expect(response.body.error.code).toBe('unauthorized');
-  }
-});
+it.each(adminRoutes)(
+  "$method $path refuses a missing key and a customer's token",
+  async ({method, path}) => {
+    for (const agent of [server.api, customer.api]) {
+      const response = await agent[method](path.replace(':id', 'x')).expect(
+        401,
+      );
+      expect(response.body.error.code).toBe('unauthorized');
+    }
+  },
+);

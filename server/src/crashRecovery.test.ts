@@ -20,11 +20,14 @@ let server: ServerProcess;
 let products;
 
 function startServer() {
-  return startServerProcess([process.execPath, '--import', 'tsx', 'server/src/main.ts'], {
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: inbox.smtpUrl,
-    MEDIA_DIRECTORY: tmpdir(),
-  });
+  return startServerProcess(
+    [process.execPath, '--import', 'tsx', 'server/src/main.ts'],
+    {
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: inbox.smtpUrl,
+      MEDIA_DIRECTORY: tmpdir(),
+    },
+  );
 }
 
 function importLines(lines: string[]) {
@@ -50,23 +53,38 @@ beforeEach(async () => {
     await database.drop();
   });
   server = await startServer();
-  await importLines(['P0,Cable,Audio,10.70', 'P1,Mouse,Audio,17.90']).expect(200);
-  products = await queryRows('select id, price_cents as "priceCents" from products order by code');
+  await importLines(['P0,Cable,Audio,10.70', 'P1,Mouse,Audio,17.90']).expect(
+    200,
+  );
+  products = await queryRows(
+    'select id, price_cents as "priceCents" from products order by code',
+  );
 });
 
 it('takes orders during an import, and keeps none of that import after SIGKILL', async () => {
-  const lines = Array.from({length: 2000}, (_, index) => `P${index},Renamed,New > Category,1`);
+  const lines = Array.from(
+    {length: 2000},
+    (_, index) => `P${index},Renamed,New > Category,1`,
+  );
   const {body: catalogue} = await supertest(server.url).get('/catalogue');
   // The import writes price points after every product row, and then waits for this lock.
   await client.query('begin; lock table price_points in share mode');
-  const outcome = importLines(lines).then(({status}) => status, ({code}) => code);
+  const outcome = importLines(lines).then(
+    ({status}) => status,
+    ({code}) => code,
+  );
   await expect
     .poll(
-      () => queryRows('select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))'),
+      () =>
+        queryRows(
+          'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
+        ),
       POLL_OPTIONS,
     )
     .not.toEqual([]);
-  expect(await placeTestOrder(await registerCustomer(server), products)).toMatchObject({subtotal: 28.6});
+  expect(
+    await placeTestOrder(await registerCustomer(server), products),
+  ).toMatchObject({subtotal: 28.6});
 
   await server.stop('SIGKILL');
   await client.query('rollback');
@@ -74,13 +92,20 @@ it('takes orders during an import, and keeps none of that import after SIGKILL',
 
   server = await startServer();
   await supertest(server.url).get('/catalogue').expect(200, catalogue);
-  expect((await importLines(lines)).body).toMatchObject({createdCount: 1998, updatedCount: 2});
+  expect((await importLines(lines)).body).toMatchObject({
+    createdCount: 1998,
+    updatedCount: 2,
+  });
   await server.stop('SIGKILL');
-  expect(await queryRows('select from products where price_cents = 100')).toHaveLength(2000);
+  expect(
+    await queryRows('select from products where price_cents = 100'),
+  ).toHaveLength(2000);
 });
 
 it('stores each of 500 retried orders once, whole and with its e-mail, across two SIGKILLs', async () => {
-  const customers = await Promise.all(Array.from({length: 10}, () => registerCustomer(server)));
+  const customers = await Promise.all(
+    Array.from({length: 10}, () => registerCustomer(server)),
+  );
   const request = buildOrderRequest([{...products[0], qty: 3}, products[1]]);
   const acknowledgedOrders = [];
   let runningServer = Promise.resolve(server);
@@ -93,7 +118,9 @@ it('stores each of 500 retried orders once, whole and with its e-mail, across tw
       .auth(accessToken, {type: 'bearer'})
       .set('Idempotency-Key', key)
       .send(request)
-      .catch(error => (attemptedServer === runningServer ? Promise.reject(error) : null));
+      .catch(error =>
+        attemptedServer === runningServer ? Promise.reject(error) : null,
+      );
     if (!response) {
       retryCount += 1;
       return placeOrder(accessToken, key);
@@ -107,8 +134,14 @@ it('stores each of 500 retried orders once, whole and with its e-mail, across tw
       for (let index = 0; index < 50; index += 1) {
         const key = randomUUID();
         const {id, number} = await placeOrder(accessToken, key);
-        if (acknowledgedOrders.push({id, key, number, email: user.email}) % 200 === 0) {
-          runningServer = runningServer.then(({stop}) => stop('SIGKILL')).then(startServer);
+        if (
+          acknowledgedOrders.push({id, key, number, email: user.email}) %
+            200 ===
+          0
+        ) {
+          runningServer = runningServer
+            .then(({stop}) => stop('SIGKILL'))
+            .then(startServer);
         }
       }
     }),
@@ -125,7 +158,10 @@ it('stores each of 500 retried orders once, whole and with its e-mail, across tw
     .poll(
       () =>
         acknowledgedOrders.filter(
-          ({number, email}) => !inbox.messages.some(({to, subject}) => to === email && subject.includes(number)),
+          ({number, email}) =>
+            !inbox.messages.some(
+              ({to, subject}) => to === email && subject.includes(number),
+            ),
         ).length,
       POLL_OPTIONS,
     )

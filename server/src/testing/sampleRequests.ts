@@ -13,19 +13,28 @@ export interface SampleRequest {
   body?: unknown;
 }
 
-const VALUES_BY_FORMAT = {date: '2999-01-01', 'date-time': '2020-01-01T00:00:00.000Z'};
+const VALUES_BY_FORMAT = {
+  date: '2999-01-01',
+  'date-time': '2020-01-01T00:00:00.000Z',
+};
 
 /** Sets every property: to the entry of its name in `valuesByField`, or else by its type. */
 function buildValue(schema, valuesByField, field = '') {
   const [variant = schema] = schema.anyOf ?? schema.oneOf ?? [];
-  const knownValue = valuesByField[field] ?? variant.const ?? variant.enum?.[0] ?? VALUES_BY_FORMAT[variant.format];
+  const knownValue =
+    valuesByField[field] ??
+    variant.const ??
+    variant.enum?.[0] ??
+    VALUES_BY_FORMAT[variant.format];
   if (knownValue !== undefined) {
     return knownValue;
   }
   switch ([variant.type].flat()[0]) {
     case 'object':
       return Object.fromEntries(
-        Object.entries(variant.properties ?? {key: variant.additionalProperties}).map(([key, property]) => [
+        Object.entries(
+          variant.properties ?? {key: variant.additionalProperties},
+        ).map(([key, property]) => [
           key,
           buildValue(property, valuesByField, key),
         ]),
@@ -33,7 +42,9 @@ function buildValue(schema, valuesByField, field = '') {
     case 'array':
       return [buildValue(variant.items, valuesByField, field)];
     case 'string':
-      return /url/i.test(field) ? 'https://shop.example/{trackingNumber}' : randomBytes(6).toString('hex');
+      return /url/i.test(field)
+        ? 'https://shop.example/{trackingNumber}'
+        : randomBytes(6).toString('hex');
     case 'boolean':
       return true;
     case 'null':
@@ -44,7 +55,9 @@ function buildValue(schema, valuesByField, field = '') {
 }
 
 function buildInput(schema: z.ZodType | undefined, valuesByField) {
-  return schema && buildValue(z.toJSONSchema(schema, {io: 'input'}), valuesByField);
+  return (
+    schema && buildValue(z.toJSONSchema(schema, {io: 'input'}), valuesByField)
+  );
 }
 
 /** Returns a request that passes the schemas of `route` and names records that exist. */
@@ -74,6 +87,7 @@ export async function createSampleRequest(
     refreshToken: customer.refreshToken,
     code: route.path.startsWith('/auth') ? '12345678' : undefined,
     status: 'confirmed',
+    validFrom: VALUES_BY_FORMAT.date,
     cursor: '1',
     latest: '1.0.0',
     minimum: '1.0.0',
@@ -82,8 +96,15 @@ export async function createSampleRequest(
   };
 
   async function createRecord(path: string) {
-    const {body} = routes.find(other => other.method === 'post' && other.path === path)!;
-    return (await server.admin.post(path).send(buildInput(body, valuesByField)).expect(201)).body.id;
+    const {body} = routes.find(
+      other => other.method === 'post' && other.path === path,
+    )!;
+    return (
+      await server.admin
+        .post(path)
+        .send(buildInput(body, valuesByField))
+        .expect(201)
+    ).body.id;
   }
 
   if (route.path.includes('/orders/:id')) {
@@ -92,11 +113,17 @@ export async function createSampleRequest(
   } else if (/^\/admin\/.*\/:id$/.test(route.path)) {
     valuesByField.id = await createRecord(route.path.replace('/:id', ''));
   }
-  const token = route.auth === 'admin' ? server.context.config.adminApiKey : customer.accessToken;
+  const token =
+    route.auth === 'admin'
+      ? server.context.config.adminApiKey
+      : customer.accessToken;
   return {
     params: buildInput(route.params, valuesByField),
     query: buildInput(route.query, valuesByField),
-    headers: {...buildInput(route.headers, valuesByField), authorization: `Bearer ${token}`},
+    headers: {
+      ...buildInput(route.headers, valuesByField),
+      authorization: `Bearer ${token}`,
+    },
     body: buildInput(route.body ?? route.deferredBody, valuesByField),
   };
 }

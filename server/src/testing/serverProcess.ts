@@ -5,7 +5,9 @@ import {fileURLToPath} from 'node:url';
 import {onTestFinished} from 'vitest';
 import {TEST_ENVIRONMENT} from './testServer';
 
-export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
+export const REPOSITORY_DIRECTORY = fileURLToPath(
+  new URL('../../..', import.meta.url),
+);
 
 export interface ServerProcess {
   url: string;
@@ -20,7 +22,12 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const child = spawn(command!, args, {
     cwd: REPOSITORY_DIRECTORY,
-    env: {...process.env, ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...environment},
+    env: {
+      ...process.env,
+      ...TEST_ENVIRONMENT,
+      LOG_LEVEL: 'info',
+      ...environment,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
     detached: true,
   });
@@ -39,7 +46,10 @@ export async function startServerProcess(
     await stopProcess('SIGKILL');
   });
   const url = await new Promise<string>((resolve, reject) => {
-    closed.then(([code]) => reject(new Error(`${command} exited with code ${code}`)), reject);
+    closed.then(
+      ([code]) => reject(new Error(`${command} exited with code ${code}`)),
+      reject,
+    );
     createInterface(child.stdout).on('line', line => {
       const entry = line.startsWith('{') ? JSON.parse(line) : {msg: line};
       messages.push(entry.msg);

@@ -25,11 +25,18 @@ function listSchemaErrors({content}, value) {
 it('describes every route, with its path parameters and valid schemas', () => {
   const operationIds = new Set();
   for (const {method, path} of listRoutes()) {
-    const {operationId, parameters, requestBody, responses} = document.paths[path.replace(/:(\w+)/g, '{$1}')][method];
+    const {operationId, parameters, requestBody, responses} =
+      document.paths[path.replace(/:(\w+)/g, '{$1}')][method];
     operationIds.add(operationId);
-    expect(parameters.filter(parameter => parameter.in === 'path' && parameter.required).map(({name}) => `:${name}`)).toEqual(path.match(/:\w+/g) ?? []);
+    expect(
+      parameters
+        .filter(parameter => parameter.in === 'path' && parameter.required)
+        .map(({name}) => `:${name}`),
+    ).toEqual(path.match(/:\w+/g) ?? []);
     for (const message of [requestBody, ...Object.values(responses)]) {
-      expect(() => ajv.compile(message?.content?.['application/json']?.schema ?? {})).not.toThrow();
+      expect(() =>
+        ajv.compile(message?.content?.['application/json']?.schema ?? {}),
+      ).not.toThrow();
     }
   }
   expect(operationIds.size).toBe(listRoutes().length);
@@ -40,11 +47,22 @@ it('matches real requests and responses', async () => {
   const product = await saveProduct(server.context, {specs: {RAM: '8 GB'}});
   const order = await placeTestOrder(await registerCustomer(server), [product]);
   const {requestBody, responses} = document.paths['/orders'].post;
-  expect(listSchemaErrors(requestBody, buildOrderRequest([product]))).toEqual([]);
-  expect(listSchemaErrors(requestBody, buildOrderRequest([{...product, qty: 11}]))).not.toEqual([]);
+  expect(listSchemaErrors(requestBody, buildOrderRequest([product]))).toEqual(
+    [],
+  );
+  expect(
+    listSchemaErrors(requestBody, buildOrderRequest([{...product, qty: 11}])),
+  ).not.toEqual([]);
   expect(listSchemaErrors(responses[201], order)).toEqual([]);
-  for (const path of ['/catalogue', '/retailer', '/admin/products', '/admin/orders']) {
+  for (const path of [
+    '/catalogue',
+    '/retailer',
+    '/admin/products',
+    '/admin/orders',
+  ]) {
     const {body} = await server.admin.get(path).expect(200);
-    expect(listSchemaErrors(document.paths[path].get.responses[200], body)).toEqual([]);
+    expect(
+      listSchemaErrors(document.paths[path].get.responses[200], body),
+    ).toEqual([]);
   }
 });

@@ -17,6 +17,8 @@ import {
   validateValue,
 } from '../spreadsheets/cellParsers';
 import {splitList, splitPath, toKeyword} from '../spreadsheets/cellText';
+import type {DecimalSeparator} from '../spreadsheets/numbers';
+import type {Cell} from '../spreadsheets/sheet';
 import {
   createColumnFinder,
   type ColumnTable,
@@ -61,7 +63,17 @@ const categoryPathSchema = z
 const parsePriceCents = createNumberParser(
   euroPriceSchema.transform(convertEurosToCents),
 );
-const parseSpecValue = createTextParser(shape.specs.valueType);
+
+/** A number in a file with decimal commas gets a point, so that 1,4 and 1.4 are one filter value. */
+function parseSpecValue(
+  cell: Cell,
+  decimalSeparator: DecimalSeparator | null,
+): string {
+  const text = validateValue(shape.specs.valueType, formatCell(cell));
+  return decimalSeparator === ','
+    ? text.replace(/^(-?\d+),(\d+)$/, '$1.$2')
+    : text;
+}
 
 export const PRODUCT_COLUMNS: ColumnTable<FixedValues> = {
   code: {

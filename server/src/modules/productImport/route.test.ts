@@ -17,7 +17,11 @@ beforeEach(() => clearCatalogue(server.context));
 afterAll(() => server.close());
 
 function postFile(content, query = {}, contentType = 'text/csv') {
-  return server.admin.post('/admin/products/import').query(query).type(contentType).send(content);
+  return server.admin
+    .post('/admin/products/import')
+    .query(query)
+    .type(contentType)
+    .send(content);
 }
 
 async function fetchCatalogue() {
@@ -34,17 +38,30 @@ it('commits the valid rows, and sends nothing to phones the second time', async 
     unknownColumns: ['Supplier'],
   });
   const catalogue = await fetchCatalogue();
-  expect(catalogue.categories.map(({name}) => name)).toEqual(['Audio', 'Cables', 'TV']);
-  expect(catalogue.products.find(({code}) => code === 'A')).toMatchObject({price: 10, onlineAvailable: true, stockStatus: 'in_stock'});
+  expect(catalogue.categories.map(({name}) => name)).toEqual([
+    'Audio',
+    'Cables',
+    'TV',
+  ]);
+  expect(catalogue.products.find(({code}) => code === 'A')).toMatchObject({
+    price: 10,
+    onlineAvailable: true,
+    stockStatus: 'in_stock',
+  });
 
-  expect((await postFile(FILE)).body).toMatchObject({createdCount: 0, updatedCount: 0, unchangedCount: 3});
+  expect((await postFile(FILE)).body).toMatchObject({
+    createdCount: 0,
+    updatedCount: 0,
+    unchangedCount: 3,
+  });
   expect(await fetchCatalogue()).toEqual(catalogue);
 });
 
 it('reports the same result in a dry run, largest price drop first, and changes nothing', async () => {
   await postFile(FILE).expect(200);
   const catalogue = await fetchCatalogue();
-  const update = 'code,name,category,price\nN,New,Games,1\nA,Cable,Audio,11\nB,Speaker,Audio,90\nC,Television,TV,10';
+  const update =
+    'code,name,category,price\nN,New,Games,1\nA,Cable,Audio,11\nB,Speaker,Audio,90\nC,Television,TV,10';
 
   const {body: preview} = await postFile(update, {dryRun: true}).expect(200);
   expect(preview.changes).toMatchObject([
@@ -59,16 +76,23 @@ it('reports the same result in a dry run, largest price drop first, and changes 
 });
 
 it('imports a workbook', async () => {
-  const workbook = await writeExcelFile(FILE.split('\n').map(line => line.split(','))).toBuffer();
+  const workbook = await writeExcelFile(
+    FILE.split('\n').map(line => line.split(',')),
+  ).toBuffer();
   const response = await postFile(workbook, {}, 'xlsx').expect(200);
   expect(response.body).toMatchObject({createdCount: 3, rejectedCount: 1});
 });
 
 it('takes the charset from Content-Type or from the query', async () => {
-  const content = Buffer.from('code,name,category,price\nA,Café,TV,1', 'latin1');
+  const content = Buffer.from(
+    'code,name,category,price\nA,Café,TV,1',
+    'latin1',
+  );
   await postFile(content).expect(400);
   await postFile(content, {}, 'text/csv; charset=windows-1252').expect(200);
-  expect((await postFile(content, {charset: 'CP1252'})).body.unchangedCount).toBe(1);
+  expect(
+    (await postFile(content, {charset: 'CP1252'})).body.unchangedCount,
+  ).toBe(1);
   expect((await fetchCatalogue()).products).toMatchObject([{name: 'Café'}]);
 });
 

@@ -27,7 +27,9 @@ export function openCsvSheet(
   isHeader: HeaderPredicate,
 ): Sheet | null {
   // A spreadsheet does not show or count a `sep=` line.
-  const text = decodeText(bytes, charset).replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const text = decodeText(bytes, charset)
+    .replace(/\r\n?/g, '\n')
+    .replace(/^sep=.\n/i, '');
   // The header alone decides the delimiter, since title rows and decimal commas outvote it.
   const headerLine = text
     .split('\n', MAX_HEADER_ROW_NUMBER)

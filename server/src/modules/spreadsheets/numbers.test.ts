@@ -4,15 +4,33 @@ import {inferDecimalSeparator, parseCoordinate, parseNumber} from './numbers';
 
 describe('parseNumber', () => {
   it('reads any amount as each locale formats it', () => {
-    const formats = ['el-GR', 'en-GB', 'de-DE', 'de-CH', 'fr-FR', 'nl-NL'].flatMap(locale =>
+    const formats = [
+      'el-GR',
+      'en-GB',
+      'de-DE',
+      'de-CH',
+      'fr-FR',
+      'nl-NL',
+    ].flatMap(locale =>
       (['symbol', 'code'] as const).map(
-        currencyDisplay => new Intl.NumberFormat(locale, {style: 'currency', currency: 'EUR', currencyDisplay}),
+        currencyDisplay =>
+          new Intl.NumberFormat(locale, {
+            style: 'currency',
+            currency: 'EUR',
+            currencyDisplay,
+          }),
       ),
     );
     fc.assert(
-      fc.property(fc.integer({min: 1, max: 100_000_000}), fc.constantFrom(...formats), (cents, format) => {
-        expect(parseNumber(format.format(cents / 100), null)).toBe(cents / 100);
-      }),
+      fc.property(
+        fc.integer({min: 1, max: 100_000_000}),
+        fc.constantFrom(...formats),
+        (cents, format) => {
+          expect(parseNumber(format.format(cents / 100), null)).toBe(
+            cents / 100,
+          );
+        },
+      ),
       {seed: 1, numRuns: 1000},
     );
   });
@@ -27,7 +45,11 @@ describe('parseNumber', () => {
     ['１２．５', 12.5],
     ['19.990000000000002', 19.99],
   ])('reads %s as %d under either separator', (text, expected) => {
-    expect(([null, '.', ','] as const).map(separator => parseNumber(text, separator))).toEqual([expected, expected, expected]);
+    expect(
+      ([null, '.', ','] as const).map(separator =>
+        parseNumber(text, separator),
+      ),
+    ).toEqual([expected, expected, expected]);
   });
 
   it('reads 1.299 only when the separator is known', () => {
@@ -36,7 +58,17 @@ describe('parseNumber', () => {
     expect(parseNumber('1.299', '.')).toBe(1.299);
   });
 
-  it.each(['', '€', 'NaN', 'Infinity', '0x10', '12 50', '1,2,3', '1.299.00', 'about 5'])('rejects "%s"', text => {
+  it.each([
+    '',
+    '€',
+    'NaN',
+    'Infinity',
+    '0x10',
+    '12 50',
+    '1,2,3',
+    '1.299.00',
+    'about 5',
+  ])('rejects "%s"', text => {
     expect(() => parseNumber(text, '.')).toThrow('must be a number');
   });
 
@@ -46,9 +78,13 @@ describe('parseNumber', () => {
 });
 
 it('infers the decimal separator only from text that has one reading', () => {
-  expect(['2,4', '1.299,00', '9.99', '1.299', '12', 'x'].map(inferDecimalSeparator)).toEqual([',', ',', '.', null, null, null]);
+  expect(
+    ['2,4', '1.299,00', '9.99', '1.299', '12', 'x'].map(inferDecimalSeparator),
+  ).toEqual([',', ',', '.', null, null, null]);
 });
 
 it('reads a coordinate with three decimals', () => {
-  expect(['37.975', '-23,735°'].map(parseCoordinate)).toEqual([37.975, -23.735]);
+  expect(['37.975', '-23,735°'].map(parseCoordinate)).toEqual([
+    37.975, -23.735,
+  ]);
 });

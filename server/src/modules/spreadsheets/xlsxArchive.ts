@@ -1,10 +1,7 @@
-import {unzipSync, zipSync} from 'fflate';
+import {strFromU8, unzipSync, zipSync} from 'fflate';
 import {createLimitError} from './errors';
 import {MAX_UNPACKED_BYTES} from './limits';
-
-const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\s[^<>]*?\bt=)"e"/g;
-const UNCALCULATED_CELL_PATTERN =
-  /<c (r="\w+")(?: s="\d+")?(?: t="n")?><f[^<>]*>(?:[^<]*<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+import {convertCellsToText, listNumberFormatters} from './xlsxCells';
 
 function isXmlPart(name: string): boolean {
   return /\.(xml|rels)$/.test(name);
@@ -23,23 +20,6 @@ function assertUnpackedSize(archive: Uint8Array): void {
   }
 }
 
-/** read-excel-file reports a failed or uncalculated formula as empty, which would clear a field. */
-function convertErrorCellsToText(
-  part: Uint8Array<ArrayBuffer>,
-): Uint8Array<ArrayBuffer> {
-  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
-  if (!xml.includes('t="e"') && !xml.includes('</f>')) {
-    return part;
-  }
-  return Buffer.from(
-    xml
-      .toString('latin1')
-      .replace(ERROR_CELL_PATTERN, '$1"str"')
-      .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>#CALC!</v></c>'),
-    'latin1',
-  );
-}
-
 /**
  * Returns an uncompressed copy of the XML parts of `archive`. No part is unpacked past its declared
  * size, so the copy is within MAX_UNPACKED_BYTES even when `archive` understates its sizes.
@@ -47,9 +27,15 @@ function convertErrorCellsToText(
 export function repackWorkbook(archive: Uint8Array): Uint8Array {
   assertUnpackedSize(archive);
   const parts = unzipSync(archive, {filter: ({name}) => isXmlPart(name)});
+  const formatters = listNumberFormatters(
+    strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()),
+  );
   for (const [name, part] of Object.entries(parts)) {
     if (name.includes('worksheets/')) {
-      parts[name] = convertErrorCellsToText(part);
+      parts[name] = convertCellsToText(
+        Buffer.from(part.buffer, part.byteOffset, part.length),
+        formatters,
+      );
     }
   }
   return zipSync(parts, {level: 0});
