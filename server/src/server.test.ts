@@ -4,7 +4,7 @@ import {createServerContext} from './context';
 import {isDatabaseUnavailable} from './db/errors';
 import {ADVISORY_LOCK_KEYS} from './db/locks';
 import {getRevision, setPrice} from './testing/catalogueClient';
-import {countLockWaiters} from './testing/locks';
+import {waitForBlockedQueries} from './testing/databaseLocks';
 import {saveProduct} from './testing/productFixtures';
 import {POLL_OPTIONS, startServerForTest} from './testing/serverLifecycle';
 import {
@@ -24,9 +24,7 @@ async function startBlockedRequest(server, productId) {
   const response = Promise.resolve(
     server.admin.patch(`/admin/products/${productId}`).send({price: 1}),
   );
-  await expect
-    .poll(() => countLockWaiters(server.context), POLL_OPTIONS)
-    .toBe(1);
+  await waitForBlockedQueries(server, 1);
   return {response, releaseLock: () => client.release(true)};
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../../testing/catalogueClient';
 import {saveProduct, saveProducts} from '../../testing/productFixtures';
 import {POLL_OPTIONS, startServerForFile} from '../../testing/serverLifecycle';
-import {countLockWaiters} from '../../testing/locks';
+import {waitForBlockedQueries} from '../../testing/databaseLocks';
 import {updateProduct} from '../products/service';
 import {writeCatalogue} from './writeCatalogue';
 
@@ -46,9 +46,7 @@ test('includes a write that commits after a concurrent sync in the next delta', 
   const [slow, fast] = await saveProducts(server.context, [{}, {}]);
   const commitSlowWrite = await startUncommittedWrite(slow.id);
   const fastWrite = Promise.resolve(setPrice(secondServer, fast.id, 2));
-  await expect
-    .poll(() => countLockWaiters(server.context), POLL_OPTIONS)
-    .toBeGreaterThan(0);
+  await waitForBlockedQueries(server, 1);
 
   const since = await getRevision(secondServer);
   await Promise.all([commitSlowWrite(), fastWrite]);

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
+import {setImmediate} from 'node:timers/promises';
 import {desc, inArray} from 'drizzle-orm';
-import type {QueryExecutor} from '../../db/database';
+import type {Database, QueryExecutor} from '../../db/database';
 import {ApiError} from '../../http/ApiError';
 import {catalogueRevisions} from './tables';
 
@@ -19,6 +20,23 @@ export async function getLatestRevision(
     'catalogue_revisions lacks the row that a migration inserts',
   );
   return revision;
+}
+
+const pendingReads = new WeakMap<Database, Promise<Revision>>();
+
+/**
+ * Shares one query among the callers of one event loop turn. The query starts after all of them
+ * have called, so none receives a revision older than its own request.
+ */
+export function getLatestRevisionBatched(db: Database): Promise<Revision> {
+  const read =
+    pendingReads.get(db) ??
+    setImmediate().then(() => {
+      pendingReads.delete(db);
+      return getLatestRevision(db);
+    });
+  pendingReads.set(db, read);
+  return read;
 }
 
 /** PostgreSQL rejects the ISO form of any other year. */

@@ -19,6 +19,7 @@ import {
 } from './productPage';
 import {
   getLatestRevision,
+  getLatestRevisionBatched,
   requireIssuedRevisions,
   type Revision,
 } from './revisions';
@@ -113,7 +114,7 @@ export async function readCataloguePage(
 ): Promise<string> {
   const {since, cursor} = request;
   if (since && !cursor) {
-    const latest = await getLatestRevision(context.db);
+    const latest = await getLatestRevisionBatched(context.db);
     if (latest.updatedAt.getTime() === since.getTime()) {
       return serializePage(latest, NO_PRODUCT_CHANGES, NO_LIST_CHANGES);
     }
