@@ -1,5 +1,6 @@
 import type {Mutex} from 'async-mutex';
 import {UnreadableShardError} from '../catalogue/storage/shardStore';
+import {TimeSlicer} from '../catalogue/timeSlicing';
 import type {CatalogueRepository, SyncCursor} from '../catalogue/types';
 import {ApiError, hasErrorCode} from '../services/apiError';
 import type {CatalogueRemote, SyncStatus} from './types';
@@ -29,7 +30,12 @@ async function downloadPage(
   if (signal.aborted) {
     throw new ApiError('cancelled');
   }
+  const slicer = new TimeSlicer();
   const page = await remote.fetchPage(request, signal);
+  if (slicer.isSliceOver()) {
+    // Parsing the response has used the current task.
+    await slicer.yieldToEventLoop();
+  }
   if (page.nextCursor !== null && page.nextCursor === request.cursor) {
     throw new ApiError('invalid_response');
   }

@@ -89,7 +89,9 @@ export async function matchTerms(
     );
     const postings = await index.readPostings(terms);
     terms.forEach((term, offset) => addTerm(term, postings[offset] ?? []));
-    await index.scanPostings(prefix === null ? [] : [prefix], addTerm);
+    if (prefix !== null) {
+      await index.scanPostings([prefix], addTerm);
+    }
   }
 
   const categoryScores = scoreCategories(

@@ -22,6 +22,9 @@ const FRAGMENT_WEIGHT = 18;
 /** Each word of a name gains this much, less one for each word that the name has. */
 const MAX_BREVITY_BONUS = 16;
 
+/** Model numbers rarely recur, and would otherwise fill the memory during a download. */
+const MAX_CACHED_CHUNK_COUNT = 20_000;
+
 const DIGITS_PATTERN = /^\d+$/;
 /** These apply to a chunk: the text between two spaces. */
 const PHRASE_START_PATTERN = /^(\(|and$)/;
@@ -139,6 +142,9 @@ export class NameAnalyzer {
   }
 
   private addChunk(chunk: string): Word[] {
+    if (this.wordsByChunk.size >= MAX_CACHED_CHUNK_COUNT) {
+      this.wordsByChunk.clear();
+    }
     const words = analyzeChunk(chunk);
     this.wordsByChunk.set(chunk, words);
     return words;

@@ -22,7 +22,8 @@ export class PostingIndex {
   readonly name: string;
   private readonly shards: ShardStore;
   private readonly readDirectory: () => Promise<Directory>;
-  private readonly edits = new Map<string, PostingEdits>();
+  /** A number is a single addition, which saves an array for most keys. */
+  private readonly edits = new Map<string, PostingEdits | number>();
 
   constructor(
     name: string,
@@ -36,21 +37,20 @@ export class PostingIndex {
 
   /** Returns whether this is the first edit of `key`. */
   addEdit(key: string, posting: number, isRemoval: boolean): boolean {
-    const edits = this.edits.get(key);
-    if (edits === undefined) {
-      this.edits.set(key, isRemoval ? [REMOVAL_MARKER, posting] : [posting]);
-      return true;
-    }
+    const entry = this.edits.get(key);
     if (isRemoval) {
-      edits.push(REMOVAL_MARKER);
+      this.getEdits(key).push(REMOVAL_MARKER, posting);
+    } else if (typeof entry === 'object') {
+      entry.push(posting);
+    } else {
+      this.edits.set(key, entry === undefined ? posting : [entry, posting]);
     }
-    edits.push(posting);
-    return false;
+    return entry === undefined;
   }
 
   /** Returns the edit list of `key`, for a caller that appends to it often. */
   getEdits(key: string): PostingEdits {
-    const edits = this.edits.get(key) ?? [];
+    const edits = this.readEdits(key);
     this.edits.set(key, edits);
     return edits;
   }
@@ -168,7 +168,7 @@ export class PostingIndex {
         copyEntriesUntil(findKeyIndex(keys, key));
         stored = keys[index] === key ? postings[index++] : undefined;
       }
-      const merged = encodeEditedPostings(stored, this.edits.get(key) ?? []);
+      const merged = encodeEditedPostings(stored, this.readEdits(key));
       if (merged) {
         writer.appendEntry(key, merged);
       }
@@ -176,10 +176,16 @@ export class PostingIndex {
     copyEntriesUntil(keys.length);
   }
 
+  private readEdits(key: string): PostingEdits {
+    const entry = this.edits.get(key) ?? [];
+    return typeof entry === 'number' ? [entry] : entry;
+  }
+
   private mergeEntry(key: string, encodedPostings?: string): Postings {
     const stored = decodePostings(encodedPostings);
-    const edits = this.edits.get(key);
-    return edits ? applyEdits(stored, edits) : stored;
+    return this.edits.has(key)
+      ? applyEdits(stored, this.readEdits(key))
+      : stored;
   }
 
   private async findEditedKeys(
