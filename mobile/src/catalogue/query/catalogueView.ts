@@ -14,7 +14,8 @@ import type {
   ProductQuery,
   ProductSource,
 } from '../types';
-import {applyFilters, summarizeFacets} from './filters';
+import {summarizeFacets} from './facetCounts';
+import {applyFilters} from './filters';
 import type {RowSet} from './rowSet';
 import {createRowSet} from './rowSet';
 

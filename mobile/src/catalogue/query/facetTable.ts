@@ -10,10 +10,24 @@ const PREFERRED_MAX_VALUE_COUNT = 12;
 /** For each value of one spec key, the indexes of the rows that have it. */
 type IndexesByValue = Map<string, number[]>;
 
-export interface FacetColumn {
+interface FacetValue {
+  id: number;
+  value: string;
+  indexes: readonly number[];
+}
+
+interface FacetColumn {
   key: string;
   /** In natural order. */
-  values: readonly {value: string; indexes: readonly number[]}[];
+  values: readonly FacetValue[];
+}
+
+/** The specs of a list of rows, both by value and by row. An index is a position in that list. */
+export interface FacetTable {
+  /** Most useful first. */
+  columns: readonly FacetColumn[];
+  valueIdsByIndex: readonly (readonly number[])[];
+  valueCount: number;
 }
 
 /** Reads only the part of the spec index that belongs to the categories of `rowIds`. */
@@ -63,27 +77,33 @@ function rateFacet({key, values}: FacetColumn): number {
   return productCount * Math.min(1, PREFERRED_MAX_VALUE_COUNT / values.length);
 }
 
-/** Returns the specs of `rowIds`, most useful key first. An index is a position in `rowIds`. */
 export async function buildFacetTable(
   database: CatalogueDatabase,
   rowIds: readonly number[],
-): Promise<FacetColumn[]> {
+): Promise<FacetTable> {
   const specsByKey = await readSpecs(database, rowIds);
   const slicer = new TimeSlicer();
+  const valueIdsByIndex = rowIds.map((): number[] => []);
   const ratedColumns: {column: FacetColumn; rating: number}[] = [];
+  let valueCount = 0;
   for (const key of [...specsByKey.keys()].sort()) {
     const indexesByValue = specsByKey.get(key) as IndexesByValue;
-    const values = await sortNaturally([...indexesByValue.keys()], slicer);
-    const column = {
-      key,
-      values: values.map(value => ({
-        value,
-        indexes: indexesByValue.get(value) ?? [],
-      })),
-    };
+    const values: FacetValue[] = [];
+    const sortedValues = await sortNaturally(
+      [...indexesByValue.keys()],
+      slicer,
+    );
+    await slicer.visitItems(sortedValues, value => {
+      const id = valueCount++;
+      const indexes = indexesByValue.get(value) ?? [];
+      indexes.forEach(index => valueIdsByIndex[index]?.push(id));
+      values.push({id, value, indexes});
+    });
+    const column = {key, values};
     ratedColumns.push({column, rating: rateFacet(column)});
   }
-  return ratedColumns
+  const columns = ratedColumns
     .sort((left, right) => right.rating - left.rating)
     .map(({column}) => column);
+  return {columns, valueIdsByIndex, valueCount};
 }

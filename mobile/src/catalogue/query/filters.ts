@@ -1,16 +1,15 @@
-import type {FacetSummary, ProductFilters} from '../types';
+import type {ProductFilters} from '../types';
 import type {RowSet} from './rowSet';
 
 /**
- * For each index of a RowSet: 0 when the row passes, the id of the only filter that rejects it, or
- * FAILS_SEVERAL. A facet's counts include the rows that only its own filter rejects.
+ * For each index of a RowSet: 0 when the row passes, the id of a spec filter when only that
+ * filter rejects it, and otherwise EXCLUDED. A facet counts the rows that only its own filter rejects.
  */
 export type Rejections = Int32Array;
 
-const FAILS_SEVERAL = -1;
-const ONLINE_FILTER_ID = 1;
-/** A spec filter's id is this plus the position of its key in the facet table. */
-const FIRST_SPEC_FILTER_ID = 2;
+const EXCLUDED = -1;
+/** A spec filter's id is this plus the index of its column in the facet table. */
+export const FIRST_SPEC_FILTER_ID = 1;
 
 function rejectRows(
   rejections: Rejections,
@@ -19,38 +18,37 @@ function rejectRows(
 ): void {
   for (let index = 0, length = rejections.length; index < length; index++) {
     if (!passFlags[index]) {
-      rejections[index] = rejections[index] ? FAILS_SEVERAL : filterId;
+      rejections[index] = rejections[index] ? EXCLUDED : filterId;
     }
   }
 }
 
-/** Returns null when `filters` has no active filter. */
+/** Returns undefined when `filters` has no active filter. */
 export async function applyFilters(
   rowSet: RowSet,
   {onlineOnly, minPriceCents, maxPriceCents, specs}: ProductFilters,
-): Promise<Rejections | null> {
+): Promise<Rejections | undefined> {
   const hasPriceFilter = minPriceCents !== null || maxPriceCents !== null;
   if (!onlineOnly && !hasPriceFilter && specs.length === 0) {
-    return null;
+    return undefined;
   }
   const rejections = new Int32Array(rowSet.rowIds.length);
   if (onlineOnly) {
-    rejectRows(rejections, ONLINE_FILTER_ID, await rowSet.loadOrderableFlags());
+    rejectRows(rejections, EXCLUDED, await rowSet.loadOrderableFlags());
   }
   if (hasPriceFilter) {
     const passFlags = (await rowSet.loadPrices()).map(
       price =>
         price >= (minPriceCents ?? 0) && price <= (maxPriceCents ?? Infinity),
     );
-    // No count ignores the price filter, so it needs no id.
-    rejectRows(rejections, FAILS_SEVERAL, passFlags);
+    rejectRows(rejections, EXCLUDED, passFlags);
   }
   for (const key of new Set(specs.map(selection => selection.key))) {
-    const table = await rowSet.loadFacetTable();
-    const columnIndex = table.findIndex(column => column.key === key);
-    const column = table[columnIndex];
+    const {columns} = await rowSet.loadFacetTable();
+    const columnIndex = columns.findIndex(column => column.key === key);
+    const column = columns[columnIndex];
     if (!column) {
-      return rejections.fill(FAILS_SEVERAL);
+      return rejections.fill(EXCLUDED);
     }
     const selectedValues = new Set(
       specs.filter(selection => selection.key === key).map(({value}) => value),
@@ -62,48 +60,4 @@ export async function applyFilters(
     rejectRows(rejections, FIRST_SPEC_FILTER_ID + columnIndex, passFlags);
   }
   return rejections;
-}
-
-/** Counts the rows among `indexes` that pass every filter other than `ignoredFilterId`. */
-function countRows(
-  indexes: readonly number[],
-  rejections: Rejections | null,
-  ignoredFilterId: number,
-): number {
-  if (!rejections) {
-    return indexes.length;
-  }
-  let count = 0;
-  for (let offset = 0, length = indexes.length; offset < length; offset++) {
-    const rejection = rejections[indexes[offset] as number];
-    if (!rejection || rejection === ignoredFilterId) {
-      count++;
-    }
-  }
-  return count;
-}
-
-export async function summarizeFacets(
-  rowSet: RowSet,
-  rejections: Rejections | null,
-): Promise<FacetSummary> {
-  const table = await rowSet.loadFacetTable();
-  const orderableFlags = await rowSet.loadOrderableFlags();
-  const allIndexes = await rowSet.loadSortedIndexes('relevance');
-  const orderableIndexes = allIndexes.filter(index => orderableFlags[index]);
-  return {
-    facets: table.map(({key, values}, columnIndex) => ({
-      key,
-      values: values.map(({value, indexes}) => ({
-        value,
-        count: countRows(
-          indexes,
-          rejections,
-          FIRST_SPEC_FILTER_ID + columnIndex,
-        ),
-      })),
-    })),
-    onlineCount: countRows(orderableIndexes, rejections, ONLINE_FILTER_ID),
-    priceRange: await rowSet.loadPriceRange(),
-  };
 }

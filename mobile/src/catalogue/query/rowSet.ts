@@ -11,7 +11,7 @@ import {
   readColumn,
 } from '../storage/productTable';
 import type {ProductSort} from '../types';
-import type {FacetColumn} from './facetTable';
+import type {FacetTable} from './facetTable';
 import {buildFacetTable} from './facetTable';
 
 /**
@@ -24,7 +24,7 @@ export interface RowSet extends RankedRows {
   loadPriceRange(): Promise<{minCents: number; maxCents: number} | null>;
   /** 1 for an orderable product, otherwise 0. */
   loadOrderableFlags(): Promise<readonly number[]>;
-  loadFacetTable(): Promise<readonly FacetColumn[]>;
+  loadFacetTable(): Promise<FacetTable>;
   loadSortedIndexes(sort: ProductSort): Promise<readonly number[]>;
 }
 
