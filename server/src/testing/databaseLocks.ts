@@ -1,4 +1,6 @@
 import {expect} from 'vitest';
+import {countLockWaiters} from './locks';
+import {POLL_OPTIONS} from './serverLifecycle';
 import type {TestServer} from './testServer';
 
 /** Resolves once exactly `expectedCount` queries on the server's database wait for a lock. */
@@ -6,11 +8,7 @@ export async function waitForBlockedQueries(
   server: TestServer,
   expectedCount: number,
 ) {
-  const query = `select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
   await expect
-    .poll(async () => (await server.context.pool.query(query)).rowCount, {
-      timeout: 60_000,
-    })
+    .poll(() => countLockWaiters(server.context), POLL_OPTIONS)
     .toBe(expectedCount);
 }

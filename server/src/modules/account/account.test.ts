@@ -1,11 +1,11 @@
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import {
-  attachPushDevice,
   registerCustomer,
   startAnotherSession,
   type TestCustomer,
 } from '../../testing/customerFixtures';
 import {waitForBlockedQueries} from '../../testing/databaseLocks';
+import {registerDevice} from '../../testing/deviceFixtures';
 import {readMailbox} from '../../testing/mailbox';
 import {
   placeTestOrder,
@@ -13,15 +13,11 @@ import {
   TEST_INVOICE,
 } from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
-let server: TestServer;
+const server = await startServerForFile({config: {databasePoolSize: 8}});
 let customer: TestCustomer;
 
-beforeAll(async () => {
-  server = await startTestServer({config: {databasePoolSize: 8}});
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   customer = await registerCustomer(server);
 });
@@ -94,7 +90,7 @@ it('deletes the account and its data, and leaves its orders to the retailer', as
   const order = await placeTestOrder(customer, [
     await saveProduct(server.context),
   ]);
-  await attachPushDevice(server, customer);
+  await registerDevice(server, customer);
   await customer.api
     .put('/basket/lines/a')
     .send({qty: 1, priceAtAdd: 1})
@@ -128,7 +124,7 @@ it('deletes an account during a status change of its order without a deadlock', 
   const order = await placeTestOrder(customer, [
     await saveProduct(server.context),
   ]);
-  await attachPushDevice(server, customer);
+  await registerDevice(server, customer);
   await readMailbox(server, customer.user.email);
   // The status change reads this table between locking the order and locking the devices.
   const blocker = await server.context.pool.connect();

@@ -1,19 +1,15 @@
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it} from 'vitest';
 import {registerCustomer} from '../../testing/customerFixtures';
 import {waitForBlockedQueries} from '../../testing/databaseLocks';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {getUser} from '../account/users';
 
-let server: TestServer;
+const server = await startServerForFile({
+  config: {trustProxy: 1},
+  getRateLimitPoints: ({name, points}) => pointsByLimitName[name] ?? points,
+});
 let pointsByLimitName: Record<string, number>;
 
-beforeAll(async () => {
-  server = await startTestServer({
-    config: {trustProxy: 1},
-    getRateLimitPoints: ({name, points}) => pointsByLimitName[name] ?? points,
-  });
-});
-afterAll(() => server.close());
 beforeEach(() => {
   pointsByLimitName = {};
 });

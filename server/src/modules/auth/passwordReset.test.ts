@@ -1,11 +1,11 @@
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import {
-  attachPushDevice,
   registerCustomer,
   type TestCustomer,
 } from '../../testing/customerFixtures';
+import {registerDevice} from '../../testing/deviceFixtures';
 import {readMailbox} from '../../testing/mailbox';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {devices} from '../devices/tables';
 import {authModule} from './module';
 import {MAX_RESET_ATTEMPT_COUNT} from './passwordReset';
@@ -13,17 +13,13 @@ import {resetCodes} from './tables';
 
 const NEW_PASSWORD = 'a new password';
 
-let server: TestServer;
+const server = await startServerForFile({
+  getRateLimitPoints: ({name, points}) =>
+    ['resetRequest', 'clientLogin'].includes(name) ? 2 : points,
+});
 let customer: TestCustomer;
 let email: string;
 
-beforeAll(async () => {
-  server = await startTestServer({
-    getRateLimitPoints: ({name, points}) =>
-      ['resetRequest', 'clientLogin'].includes(name) ? 2 : points,
-  });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.setNow('2030-01-01T12:00:00Z');
   customer = await registerCustomer(server);
@@ -54,7 +50,7 @@ function sendWrongCodes(code: string, count: number) {
 }
 
 it('sets the password, ends every session and unregisters the devices', async () => {
-  await attachPushDevice(server, customer);
+  await registerDevice(server, customer);
   const code = await requestCode();
   expect(
     JSON.stringify(await server.context.db.select().from(resetCodes)),

@@ -1,22 +1,18 @@
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it} from 'vitest';
 import {
   registerCustomer,
   startAnotherSession,
   type TestCustomer,
 } from '../../testing/customerFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {authModule} from './module';
 import {refreshTokens, sessions} from './tables';
 
 const DAY_SECONDS = 86_400;
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   server.setNow('2030-01-01T00:00:00Z');
   customer = await registerCustomer(server);

@@ -1,18 +1,14 @@
 import {MAX_FAVOURITE_COUNT} from '@voltagora/domain';
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import {
   registerCustomer,
   type TestCustomer,
 } from '../../testing/customerFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   customer = await registerCustomer(server);
 });

@@ -1,19 +1,15 @@
 import {basketSchema, MAX_BASKET_LINE_COUNT} from '@voltagora/domain';
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
 import {
   registerCustomer,
   type TestCustomer,
 } from '../../testing/customerFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 
-beforeAll(async () => {
-  server = await startTestServer();
-  server.setNow('2030-01-01T00:00:00Z');
-});
-afterAll(() => server.close());
+beforeAll(() => server.setNow('2030-01-01T00:00:00Z'));
 beforeEach(async () => {
   customer = await registerCustomer(server);
 });

@@ -1,23 +1,21 @@
 import fc from 'fast-check';
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
 import {
   registerCustomer,
   type TestCustomer,
 } from '../../testing/customerFixtures';
 import {placeTestOrder} from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {couriers} from './tables';
 import {formatTrackingUrl} from './trackingUrl';
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 
 beforeAll(async () => {
-  server = await startTestServer();
   customer = await registerCustomer(server);
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   await server.context.db.delete(couriers);
 });
@@ -134,15 +132,17 @@ describe('shipping', () => {
     expect((await postShipment()).body.courierName).toBe('c');
   });
 
-  it('keeps the courier chosen at packing through shipping and a correction', async () => {
+  it('keeps the courier chosen at packing through shipping and a repeated correction', async () => {
     await postCourier('a', true);
     const {id: courierId} = await postCourier('b');
     await postShipment({status: 'packed', courierId}).expect(200);
     await postShipment({trackingNumber: undefined}).expect(200);
-    await server.admin
-      .put(`/admin/orders/${orderId}/tracking`)
-      .send({trackingNumber: 'B2'})
-      .expect(200);
+    for (const trackingNumber of ['B2', ' B2 ']) {
+      await server.admin
+        .put(`/admin/orders/${orderId}/tracking`)
+        .send({trackingNumber})
+        .expect(200);
+    }
     expect((await customer.api.get(`/orders/${orderId}`)).body).toMatchObject({
       status: 'shipped',
       trackingUrl: 'https://b.example/?n=B2',

@@ -1,22 +1,18 @@
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import {
-  attachPushDevice,
   registerCustomer,
   type TestCustomer,
 } from '../../testing/customerFixtures';
+import {registerDevice} from '../../testing/deviceFixtures';
 import {readMailbox} from '../../testing/mailbox';
 import {placeTestOrder} from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 let order: {id: string; number: string};
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   customer = await registerCustomer(server);
   order = await placeTestOrder(customer, [await saveProduct(server.context)]);
@@ -38,8 +34,8 @@ async function getHistoryStatuses() {
 }
 
 it('records each change and sends one push message and one e-mail for it', async () => {
-  const device = await attachPushDevice(server, customer);
-  const otherDevice = await attachPushDevice(
+  const device = await registerDevice(server, customer);
+  const otherDevice = await registerDevice(
     server,
     await registerCustomer(server),
   );
@@ -51,7 +47,7 @@ it('records each change and sends one push message and one e-mail for it', async
   }
 
   expect(await getHistoryStatuses()).toEqual(['placed', ...statuses]);
-  const {notifications} = (await device.get('/notifications')).body;
+  const notifications = await device.listMessages();
   expect(notifications).toMatchObject(
     statuses.map(status => ({
       type: 'order_status',
@@ -59,7 +55,7 @@ it('records each change and sends one push message and one e-mail for it', async
       data: {orderId: order.id, status},
     })),
   );
-  await otherDevice.get('/notifications').expect(200, {notifications: []});
+  expect(await otherDevice.listMessages()).toEqual([]);
   const messages = await readMailbox(server, customer.user.email);
   expect(messages.map(({subject}) => subject).sort()).toEqual(
     [

@@ -51,7 +51,11 @@ async function saveOrder(
   row: OrderRow,
   changes: OrderChanges,
 ): Promise<Order> {
-  await tx.update(orders).set(changes).where(eq(orders.id, row.id));
+  // Setting `id` keeps the statement valid when `changes` is empty.
+  await tx
+    .update(orders)
+    .set({...changes, id: row.id})
+    .where(eq(orders.id, row.id));
   return toOrder({...row, ...changes});
 }
 

@@ -1,4 +1,4 @@
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeAll, beforeEach, expect, it} from 'vitest';
 import {
   registerCustomer,
   startAnotherSession,
@@ -8,22 +8,23 @@ import {waitForBlockedQueries} from '../../testing/databaseLocks';
 import {readMailbox} from '../../testing/mailbox';
 import {buildOrderRequest, postOrder} from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {
+  startServerForFile,
+  startServerForTest,
+} from '../../testing/serverLifecycle';
 
-let server: TestServer;
+const server = await startServerForFile({
+  config: {logLevel: 'silent', databasePoolSize: 8},
+  getRateLimitPoints: ({name, points}) =>
+    name === 'newOrder' ? orderLimit : points,
+});
 let customer: TestCustomer;
 let request: ReturnType<typeof buildOrderRequest>;
 let orderLimit: number;
 
 beforeAll(async () => {
-  server = await startTestServer({
-    config: {logLevel: 'silent', databasePoolSize: 8},
-    getRateLimitPoints: ({name, points}) =>
-      name === 'newOrder' ? orderLimit : points,
-  });
   request = buildOrderRequest([await saveProduct(server.context)]);
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   orderLimit = 1000;
   customer = await registerCustomer(server);
@@ -42,7 +43,7 @@ async function listBasketProductIds() {
 }
 
 it('creates one order and one e-mail for ten concurrent requests to two instances', async () => {
-  const secondServer = await startTestServer({
+  const secondServer = await startServerForTest({
     database: server.database,
     mailer: server.context.mailer,
   });
@@ -51,7 +52,7 @@ it('creates one order and one e-mail for ten concurrent requests to two instance
     Array.from({length: 10}, (_, index) =>
       postOrder(clients[index % 2]!, request, 'key'),
     ),
-  ).finally(() => secondServer.close());
+  );
 
   expect(responses.map(({status}) => status).sort()).toEqual([
     ...Array(9).fill(200),

@@ -1,4 +1,4 @@
-import {afterAll, beforeAll, expect, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {registerCustomer} from '../../testing/customerFixtures';
 import {readMailbox} from '../../testing/mailbox';
 import {
@@ -7,14 +7,9 @@ import {
   TEST_INVOICE,
 } from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startServerForFile();
 
 it('confirms the number, lines, fees and address in both formats', async () => {
   const customer = await registerCustomer(server);

@@ -1,5 +1,5 @@
 import {MAX_PRICE_CENTS, orderSchema} from '@voltagora/domain';
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
 import {
   registerCustomer,
   type TestCustomer,
@@ -13,18 +13,16 @@ import {
   TEST_INVOICE,
 } from '../../testing/orderFixtures';
 import {saveProduct, saveProducts} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import type {ProductRecord} from '../products/upsertProducts';
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 let product: ProductRecord;
 
 beforeAll(async () => {
-  server = await startTestServer();
   product = await saveProduct(server.context, {priceCents: 2000});
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   server.setNow(null);
   customer = await registerCustomer(server);

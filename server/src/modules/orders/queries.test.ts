@@ -1,20 +1,19 @@
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, it} from 'vitest';
 import {
   registerCustomer,
   type TestCustomer,
 } from '../../testing/customerFixtures';
 import {placeTestOrder} from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {listRoutes} from '../registry';
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 /** Newest first. The oldest is delivered. */
 const orderIds: string[] = [];
 
 beforeAll(async () => {
-  server = await startTestServer();
   server.setNow('2030-01-01T00:00:00Z');
   customer = await registerCustomer(server);
   const product = await saveProduct(server.context, {code: 'CODE-1'});
@@ -26,7 +25,6 @@ beforeAll(async () => {
     .send({status: 'delivered'})
     .expect(200);
 });
-afterAll(() => server.close());
 
 async function listPages(api: TestCustomer['api'], path: string) {
   const pages: string[][] = [];

@@ -1,13 +1,13 @@
 import {MAX_PRICE_CENTS} from '@voltagora/domain';
 import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeAll, beforeEach, expect, it} from 'vitest';
 import {
   registerCustomer,
   type TestCustomer,
 } from '../../../testing/customerFixtures';
 import {placeTestOrder, TEST_INVOICE} from '../../../testing/orderFixtures';
 import {saveProduct, saveProducts} from '../../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../../testing/testServer';
+import {startServerForFile} from '../../../testing/serverLifecycle';
 import {updateRetailer} from '../../retailer/service';
 
 const SELLER = {
@@ -17,15 +17,13 @@ const SELLER = {
   taxOffice: 'Αθηνών',
 };
 
-let server: TestServer;
+const server = await startServerForFile();
 let customer: TestCustomer;
 
 beforeAll(async () => {
-  server = await startTestServer();
   server.setNow('2030-01-01T22:30:00Z');
   customer = await registerCustomer(server);
 });
-afterAll(() => server.close());
 beforeEach(async () => {
   await updateRetailer(server.context.db, {seller: SELLER, vatRatePercent: 24});
 });
