@@ -22,8 +22,9 @@ function OrderDetail({
   refetchOrder(): Promise<unknown>;
 }): ReactNode {
   const refreshControl = useRefreshControl(refetchOrder);
+  // The key returns the screen to its top, where a new status is shown.
   return (
-    <ScreenScrollView refreshControl={refreshControl}>
+    <ScreenScrollView key={order.status} refreshControl={refreshControl}>
       <OfflineNote message="Offline · The status may be out of date" />
       <StatusPanel order={order} />
       <StatusTimeline order={order} />

@@ -1,4 +1,4 @@
-import {type Address} from '@voltagora/domain';
+import type {Address} from '@voltagora/domain';
 import type {ReactNode} from 'react';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {describeAddress} from '../../../components/order/deliveryText';

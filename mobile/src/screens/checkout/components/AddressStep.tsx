@@ -1,4 +1,4 @@
-import {type Address} from '@voltagora/domain';
+import type {Address} from '@voltagora/domain';
 import {useRef, useState, type ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {AddressFields} from '../../../components/form/AddressFields';
