@@ -60,19 +60,20 @@ async function main(): Promise<void> {
     .get(INBOX_PATH, (_request, response) => response.json(inbox.messages))
     .use(vite.middlewares);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      for (const service of [vite, host, server, inbox]) {
-        await service.close();
-      }
-      process.exit();
-    });
-  }
   console.log(`
   Preview    ${host.url}/
   App alone  ${host.url}/app.html
   API        ${server.url}
 `);
+
+  // The listeners stay installed, since npm forwards a signal that the terminal has already sent.
+  await new Promise(resolve =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+  for (const service of [host, vite, server, inbox]) {
+    await service.close();
+  }
+  process.exit();
 }
 
 main().catch((error: unknown) => {

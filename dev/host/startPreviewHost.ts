@@ -4,6 +4,7 @@ import http from 'node:http';
 import {createRequire} from 'node:module';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
+import type {Duplex} from 'node:stream';
 import {ApiProxy, LOOPBACK_HOST} from './ApiProxy';
 import {API_PATH, DISCONNECT_PATH, PDF_FONTS_PATH} from './routes';
 
@@ -35,7 +36,11 @@ export async function startPreviewHost(port: number): Promise<PreviewHost> {
       response.sendStatus(204);
     });
 
+  // closeAllConnections() skips upgraded sockets, such as Vite's.
+  const upgradedSockets = new Set<Duplex>();
   const httpServer = http.createServer(app).on('upgrade', (request, socket) => {
+    upgradedSockets.add(socket);
+    socket.once('close', () => upgradedSockets.delete(socket));
     if (request.url?.startsWith(`${API_PATH}/`)) {
       proxy.forwardUpgrade(request, socket);
     }
@@ -50,7 +55,7 @@ export async function startPreviewHost(port: number): Promise<PreviewHost> {
     httpServer,
     proxy,
     async close() {
-      proxy.setApiPort(null);
+      upgradedSockets.forEach(socket => socket.destroy());
       httpServer.close().closeAllConnections();
       await once(httpServer, 'close');
     },

@@ -3,6 +3,28 @@ import path from 'node:path';
 import {chromium} from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const DISABLED_FEATURES = [
+  // Each of these starts an idle renderer process for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Playwright's defaults, which a second --disable-features argument replaces.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
+];
 
 export function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
@@ -35,6 +57,7 @@ export function launchChromium(cameraVideoPath?: string) {
       '--no-proxy-server',
       '--host-resolver-rules=MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       ...cameraArguments,
     ],
   });
