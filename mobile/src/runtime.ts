@@ -1,4 +1,5 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
+import {Mutex} from 'async-mutex';
 import {openCatalogueRepository} from './catalogue/repository';
 import type {CatalogueReader} from './catalogue/types';
 import {
@@ -7,6 +8,7 @@ import {
   selectConnectionType,
   stateRestored,
 } from './features/lifecycle/lifecycleSlice';
+import {runBackgroundFetch} from './features/notifications/backgroundFetch';
 import {addFeatureListeners} from './features/rootListeners';
 import {selectSettings} from './features/settings/settingsSlice';
 import type {PlatformServices, PushGateway} from './platform';
@@ -33,6 +35,8 @@ export interface AppServices {
   sessionTokens: SessionTokens;
   revocations: RevocationQueue;
   deviceTokens: DeviceTokenStore;
+  /** Orders the requests that change the device's registration and alerts. */
+  deviceSyncMutex: Mutex;
   pushGateway: PushGateway;
   catalogue: CatalogueReader;
   catalogueSync: CatalogueSync;
@@ -85,6 +89,7 @@ async function createInstance(
     sessionTokens: new SessionTokens(sendRequest, platform),
     revocations: new RevocationQueue(sendRequest, secureStorage),
     deviceTokens,
+    deviceSyncMutex: new Mutex(),
     pushGateway: platform.createPushGateway({
       apiUrl: config.apiUrl,
       getDeviceToken: deviceTokens.getToken,
@@ -145,7 +150,8 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
     loadInstance,
     openLink,
     runBackgroundTask: async () => {
-      const {services} = await loadInstance();
+      const {store, services} = await loadInstance();
+      await store.dispatch(runBackgroundFetch());
       await services.flushState();
     },
   };

@@ -57,6 +57,8 @@ export function createCatalogueReader(
       readView(async view =>
         findCategoryPath(await view.loadCategoryTree(), categoryId),
       ),
+    getOffers: () => readView(view => view.loadOffers()),
+    getOfferCategories: () => readView(view => view.loadOfferCategories()),
     getStores: () => readView(view => view.database.readList('stores')),
     getNewsletterIssues: () =>
       readView(async view =>

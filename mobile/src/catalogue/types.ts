@@ -22,6 +22,11 @@ export interface CategoryNode extends Category {
   children: readonly CategoryNode[];
 }
 
+/** A top-level category with the offers on its products, newest first. */
+export interface OfferCategory extends Pick<Category, 'id' | 'name'> {
+  offers: readonly WebOffer[];
+}
+
 /** The state that is held in memory. Each change produces a new object. */
 export interface CatalogueSnapshot {
   /** Increases whenever any read could return a different result, including when an offer expires. */
@@ -109,6 +114,9 @@ export interface CatalogueReader {
   getRootCategories(): Promise<readonly CategoryNode[]>;
   /** Returns the nodes from the root down to `categoryId`; empty when it is unknown. */
   getCategoryPath(categoryId: string): Promise<readonly CategoryNode[]>;
+  /** Returns the active offers that set their product's effective price, newest first. */
+  getOffers(): Promise<readonly WebOffer[]>;
+  getOfferCategories(): Promise<readonly OfferCategory[]>;
   getStores(): Promise<readonly Store[]>;
   /** Newest first. */
   getNewsletterIssues(): Promise<readonly NewsletterIssue[]>;

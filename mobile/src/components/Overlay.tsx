@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -14,6 +14,13 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+let visibleOverlayCount = 0;
+
+/** A screen that opened now would appear beneath that overlay. */
+export function hasVisibleOverlay(): boolean {
+  return visibleOverlayCount > 0;
+}
+
 /** A modal layer over a scrim. A press on the scrim or Android's back button calls `onClose`. */
 export function Overlay({
   isVisible,
@@ -25,6 +32,12 @@ export function Overlay({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    visibleOverlayCount += Number(isVisible);
+    return () => {
+      visibleOverlayCount -= Number(isVisible);
+    };
+  }, [isVisible]);
   // Unmounting closes at once. iOS cannot present another modal or screen during a closing animation.
   return (
     isVisible && (

@@ -8,29 +8,41 @@ import {
 } from 'redux-persist';
 import {baseApi} from '../services/baseApi';
 import {accountSlice} from './account/accountSlice';
+import {alertsSlice} from './alerts/alertsSlice';
 import {basketSlice} from './basket/basketSlice';
 import {checkoutSlice} from './checkout/checkoutSlice';
 import {browsingSlice} from './browsing/browsingSlice';
+import {deviceSlice} from './device/deviceSlice';
 import {favouritesSlice} from './favourites/favouritesSlice';
 import {lifecycleSlice} from './lifecycle/lifecycleSlice';
+import {notificationsSlice} from './notifications/notificationsSlice';
+import {offersSlice} from './offers/offersSlice';
+import {shakerSlice} from './offers/shakerSlice';
 import {ordersSlice} from './orders/ordersSlice';
 import {ordersTransform} from './orders/ordersStorage';
+import {priceHistorySlice} from './priceHistory/priceHistorySlice';
 import {settingsSlice} from './settings/settingsSlice';
 
 /** Each of these is stored under its own key, `persist:<name>`. */
 const PERSISTED_REDUCERS = {
   account: accountSlice.reducer,
+  alerts: alertsSlice.reducer,
   basket: basketSlice.reducer,
   checkout: checkoutSlice.reducer,
   browsing: browsingSlice.reducer,
+  device: deviceSlice.reducer,
   favourites: favouritesSlice.reducer,
+  notifications: notificationsSlice.reducer,
+  offers: offersSlice.reducer,
   orders: ordersSlice.reducer,
+  priceHistory: priceHistorySlice.reducer,
   settings: settingsSlice.reducer,
 };
 
 const TRANSIENT_REDUCERS = {
   api: baseApi.reducer,
   lifecycle: lifecycleSlice.reducer,
+  shaker: shakerSlice.reducer,
 };
 
 /** A slice's format version is its highest migration number, or 1 without any. */

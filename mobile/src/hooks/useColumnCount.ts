@@ -11,3 +11,8 @@ export function useColumnCount(): number {
     ? 1
     : Math.max(2, Math.floor(scaledWidth / PREFERRED_COLUMN_WIDTH));
 }
+
+/** Returns the columns of a list of wide cards: one on a phone, more on a tablet. */
+export function useWideColumnCount(): number {
+  return Math.max(1, Math.floor(useColumnCount() / 2));
+}

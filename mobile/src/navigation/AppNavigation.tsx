@@ -16,6 +16,7 @@ import {
 import {useAppDispatch, useAppSelector} from '../hooks/useAppStore';
 import {RootNavigator} from './RootNavigator';
 import type {RootRoute, RootStackParamList} from './routes';
+import {useShakeNavigation} from './useShakeNavigation';
 
 function createRouteAction(
   {name, params}: RootRoute,
@@ -39,6 +40,7 @@ export function AppNavigation(): ReactNode {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   const requestedRoute = useAppSelector(selectRequestedRoute);
+  useShakeNavigation(navigationRef);
 
   useEffect(() => {
     if (isReady && requestedRoute) {

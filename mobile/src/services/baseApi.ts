@@ -4,8 +4,11 @@ import type {AppServices} from '../runtime';
 import type {HttpRequest} from './httpClient';
 
 export interface ApiRequest extends HttpRequest {
-  /** `customer` sends the Bearer token. `device` sends the device token, and the Bearer token when signed in. */
-  auth?: 'customer' | 'device';
+  /**
+   * `customer` sends the Bearer token, and `deviceOnly` the device token. `device` sends the
+   * device token, and the Bearer token when signed in.
+   */
+  auth?: 'customer' | 'device' | 'deviceOnly';
 }
 
 const sendApiRequest: BaseQueryFn<ApiRequest> = async (
@@ -22,7 +25,7 @@ const sendApiRequest: BaseQueryFn<ApiRequest> = async (
       headers: {
         ...request.headers,
         ...headers,
-        ...(auth === 'device' && {
+        ...((auth === 'device' || auth === 'deviceOnly') && {
           [DEVICE_TOKEN_HEADER]: await deviceTokens.getToken(),
         }),
       },

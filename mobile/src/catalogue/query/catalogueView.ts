@@ -16,6 +16,7 @@ import type {
 } from '../types';
 import {summarizeFacets} from './facetCounts';
 import {applyFilters} from './filters';
+import {groupOffersByCategory, readOfferRows} from './offerList';
 import type {RowSet} from './rowSet';
 import {createRowSet} from './rowSet';
 
@@ -76,6 +77,18 @@ export class CatalogueView {
     return summarizeFacets(rowSet, await applyFilters(rowSet, filters));
   }
 
+  readonly loadOffers = memoizeAsync(async () =>
+    (await this.loadOfferRows()).map(row => row.offer),
+  );
+
+  readonly loadOfferCategories = memoizeAsync(async () =>
+    groupOffersByCategory(
+      this.database,
+      await this.loadCategoryTree(),
+      await this.loadOfferRows(),
+    ),
+  );
+
   private readonly loadSearchContext = memoizeAsync(async () =>
     loadSearchContext(this.database, await this.loadCategoryTree()),
   );
@@ -90,6 +103,10 @@ export class CatalogueView {
       ),
     );
   });
+
+  private readonly loadOfferRows = memoizeAsync(async () =>
+    readOfferRows(this.database, this.pricing, await this.loadOfferedIds()),
+  );
 
   private async loadRowSet(source: ProductSource): Promise<RowSet> {
     const cacheKey = JSON.stringify(source);

@@ -1,12 +1,64 @@
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {EmptyState} from '../../components/EmptyState';
+import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {SignInPrompt} from '../../components/SignInPrompt';
+import {selectExpiredAccount} from '../../features/account/accountSlice';
+import {selectAlerts} from '../../features/alerts/alertsSelectors';
+import {clearAlerts, refreshAlerts} from '../../features/alerts/alertsThunks';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
+import {AlertList} from './components/AlertList';
 
-// TODO: not built yet.
+function EmptyAlerts(): ReactNode {
+  const navigation = useAppNavigation();
+  return useAppSelector(selectExpiredAccount) ? (
+    <SignInPrompt
+      title="Sign in to see your alerts"
+      message="Your price alerts are kept with your account."
+    />
+  ) : (
+    <EmptyState
+      icon="bell-plus-outline"
+      title="No price alerts yet"
+      message="Tap the bell on any product and we’ll tell you when its price drops."
+      action={{
+        label: 'Browse',
+        onPress: () => navigation.navigate('CatalogueTab'),
+      }}
+    />
+  );
+}
+
 export function PriceAlertsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const alerts = useAppSelector(selectAlerts);
+  const [isConfirming, setIsConfirming] = useState(false);
+  useEffect(() => {
+    void dispatch(refreshAlerts());
+  }, [dispatch]);
+
   return (
     <Screen>
       <ScreenHeader title="Price Alerts" />
+      <OfflineBanner />
+      {alerts.length > 0 ? (
+        <AlertList alerts={alerts} onClearPress={() => setIsConfirming(true)} />
+      ) : (
+        <EmptyAlerts />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        icon="bell-remove-outline"
+        title="Clear all price alerts?"
+        message="We’ll stop telling you when these prices drop."
+        confirmLabel="Clear alerts"
+        onConfirm={() => dispatch(clearAlerts())}
+        onClose={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 }

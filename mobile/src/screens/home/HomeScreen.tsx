@@ -12,6 +12,8 @@ import {useAppDispatch} from '../../hooks/useAppStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {CategoryShortcuts} from './components/CategoryShortcuts';
 import {FeaturedProducts} from './components/FeaturedProducts';
+import {NotificationsButton} from './components/NotificationsButton';
+import {OfferCarousel} from './components/OfferCarousel';
 import {RecentlyViewed} from './components/RecentlyViewed';
 import {SearchBar} from './components/SearchBar';
 
@@ -34,6 +36,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
           label="Favourites"
           onPress={() => navigation.push('Favourites')}
         />
+        <NotificationsButton />
       </ScreenHeader>
       <CatalogueGate>
         <OfflineBanner />
@@ -47,6 +50,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
             />
           }>
           <SearchBar />
+          <OfferCarousel />
           <FeaturedProducts type="top" />
           <FeaturedProducts type="new" />
           <CategoryShortcuts />

@@ -11,8 +11,10 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {useProductRefresh, useProducts} from '../../hooks/useProducts';
 import type {ScreenProps} from '../../navigation/routes';
 import type {PricedProduct} from '../../catalogue/types';
+import {AlertButton} from './components/AlertButton';
 import {CompareButton, ComparisonBanner} from './components/ComparisonControls';
 import {ImagePager} from './components/ImagePager';
+import {PriceHistoryCard} from './components/PriceHistoryCard';
 import {ProductDetailSkeleton} from './components/ProductDetailSkeleton';
 import {ProductHeading} from './components/ProductHeading';
 import {PurchaseBar} from './components/PurchaseBar';
@@ -44,6 +46,7 @@ function ProductDetails({product}: {product: PricedProduct}): ReactNode {
     <ScreenScrollView>
       <ImagePager product={product} />
       <ProductHeading product={product} />
+      <PriceHistoryCard product={product} />
       <Specifications product={product} />
       <LinkedProducts title="Related" ids={product.relatedIds} />
       <LinkedProducts title="Alternatives" ids={product.alternativeIds} />
@@ -104,6 +107,7 @@ export function ProductDetailScreen({
           <>
             <ShareButton product={product} />
             <CompareButton productId={productId} />
+            <AlertButton product={product} />
             <FavouriteButton product={product} placement="header" />
           </>
         )}

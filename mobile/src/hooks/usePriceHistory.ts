@@ -1,0 +1,38 @@
+import {useMemo} from 'react';
+import type {PricedProduct} from '../catalogue/types';
+import {selectIsOffline} from '../features/lifecycle/lifecycleSlice';
+import {selectPriceSamples} from '../features/priceHistory/priceHistorySlice';
+import {
+  buildPriceSeries,
+  type PriceSeries,
+} from '../features/priceHistory/priceSeries';
+import {useGetPriceHistoryQuery} from '../services/priceHistoryApi';
+import {useAppSelector} from './useAppStore';
+
+interface PriceHistory {
+  /** Undefined until the history has been fetched once on this device. */
+  series: PriceSeries | undefined;
+  hasFailed: boolean;
+  retryFetch(): void;
+}
+
+/** Returns the stored price history of `product`, and updates it while online. */
+export function usePriceHistory({
+  id: productId,
+  effectivePrice: {priceCents},
+}: PricedProduct): PriceHistory {
+  const isOffline = useAppSelector(selectIsOffline);
+  const samples = useAppSelector(state => selectPriceSamples(state, productId));
+  const query = useGetPriceHistoryQuery(
+    {productId, priceCents},
+    {skip: isOffline},
+  );
+  return {
+    series: useMemo(
+      () => samples && buildPriceSeries(samples, priceCents, Date.now()),
+      [priceCents, samples],
+    ),
+    hasFailed: query.isError,
+    retryFetch: query.refetch,
+  };
+}
