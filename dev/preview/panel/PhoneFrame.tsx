@@ -25,7 +25,9 @@ export function PhoneFrame(): ReactElement {
   );
   return (
     <div className="stage" style={{height: STAGE_HEIGHT * scale}}>
-      <div className="phone" style={{scale}}>
+      <div
+        className="phone"
+        style={{transform: `translate(-50%, -50%) scale(${scale})`}}>
         <iframe ref={frameRef} title="Voltagora app" src="/app.html" />
       </div>
     </div>

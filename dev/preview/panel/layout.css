@@ -51,7 +51,6 @@ main {
   box-shadow:
     0 0 0 2px #475569,
     0 16px 40px #0f172a40;
-  translate: -50% -50%;
 }
 
 /* The front camera. */
