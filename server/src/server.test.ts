@@ -3,8 +3,10 @@ import {expect, test} from 'vitest';
 import {createServerContext} from './context';
 import {isDatabaseUnavailable} from './db/errors';
 import {ADVISORY_LOCK_KEYS} from './db/locks';
+import {rateLimits} from './modules/rateLimits/tables';
 import {getRevision, setPrice} from './testing/catalogueClient';
 import {waitForBlockedQueries} from './testing/databaseLocks';
+import {createDeviceClient} from './testing/deviceFixtures';
 import {saveProduct} from './testing/productFixtures';
 import {POLL_OPTIONS, startServerForTest} from './testing/serverLifecycle';
 import {
@@ -88,6 +90,7 @@ test('returns a client to the pool when BEGIN fails', async ({
   const server = await startServerForTest(SILENT);
   const {db, pool} = createServerContext({config: server.context.config});
   onTestFinished(() => pool.end());
+  await pool.query('select 1');
   pool.once('acquire', client =>
     client.query('select pg_terminate_backend(pg_backend_pid())', () => {}),
   );
@@ -97,6 +100,26 @@ test('returns a client to the pool when BEGIN fails', async ({
   ).rejects.toSatisfy(isDatabaseUnavailable);
 
   expect(pool.totalCount).toBe(0);
+});
+
+test('answers reads while more devices wait for alert evaluation than the pool has connections', async () => {
+  const server = await startServerForTest();
+  const {id} = await saveProduct(server.context);
+  const {response, releaseLock} = await startBlockedRequest(server, id);
+  const deviceCount = server.context.config.databasePoolSize * 2;
+  const registrations = Promise.all(
+    Array.from({length: deviceCount}, () =>
+      createDeviceClient(server).setPushEnabled(true),
+    ),
+  );
+  await expect
+    .poll(() => server.context.db.select().from(rateLimits), POLL_OPTIONS)
+    .toMatchObject([{points: deviceCount}]);
+
+  await server.api.get('/catalogue').expect(200);
+
+  releaseLock();
+  await Promise.all([response, registrations]);
 });
 
 test('finishes a running request before it closes', async () => {

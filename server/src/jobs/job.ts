@@ -3,7 +3,7 @@ import type {z} from 'zod';
 import type {ServerContext} from '../context';
 import type {QueryExecutor} from '../db/database';
 
-/** A job runs at least once: it is retried with exponential backoff until `run` resolves. */
+/** A job runs at least once: a failure is retried with exponential backoff, up to 25 attempts. */
 export interface Job<Schema extends z.ZodType = z.ZodType> {
   name: string;
   payloadSchema: Schema;
@@ -15,8 +15,6 @@ export interface EnqueueOptions {
   runAt?: Date;
   /** Replaces a pending job that has the same key. */
   jobKey?: string;
-  /** Defaults to 25, which spans about three days. */
-  maxAttempts?: number;
 }
 
 export function defineJob<Schema extends z.ZodType>(
@@ -30,14 +28,13 @@ export async function enqueueJob<Schema extends z.ZodType>(
   executor: QueryExecutor,
   job: Pick<Job<Schema>, 'name' | 'payloadSchema'>,
   payload: z.input<Schema>,
-  {runAt, jobKey, maxAttempts}: EnqueueOptions = {},
+  {runAt, jobKey}: EnqueueOptions = {},
 ): Promise<void> {
   await executor.execute(sql`
     select from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       run_at => ${runAt ?? null},
-      job_key => ${jobKey ?? null},
-      max_attempts => ${maxAttempts ?? null}
+      job_key => ${jobKey ?? null}
     )`);
 }

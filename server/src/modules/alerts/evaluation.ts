@@ -1,12 +1,15 @@
+import {setTimeout} from 'node:timers/promises';
 import {convertCentsToEuros, formatPrice} from '@voltagora/domain';
 import {sql, type SQL} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
-import type {Transaction} from '../../db/database';
+import type {Database, Transaction} from '../../db/database';
 import {ADVISORY_LOCK_KEYS} from '../../db/locks';
 import {queueMessages} from '../notifications/queue';
 import type {PushContent} from '../notifications/tables';
 import {selectEffectivePriceCents} from '../prices/effectivePrice';
 import {priceAlerts} from './tables';
+
+const LOCK_POLL_INTERVAL_MS = 100;
 
 type PriceDrop = {
   productId: string;
@@ -93,6 +96,17 @@ export async function lockAlertEvaluation(tx: Transaction): Promise<void> {
   await tx.execute(
     sql`select pg_advisory_xact_lock_shared(${ADVISORY_LOCK_KEYS.alertEvaluation})`,
   );
+}
+
+/**
+ * Resolves once `lockAlertEvaluation` would not block. It polls, so that the many devices that
+ * wait for a large import do not hold every pooled connection.
+ */
+export async function waitForAlertEvaluation(db: Database): Promise<void> {
+  const query = sql`select where pg_try_advisory_xact_lock_shared(${ADVISORY_LOCK_KEYS.alertEvaluation})`;
+  while ((await db.execute(query)).rowCount === 0) {
+    await setTimeout(LOCK_POLL_INTERVAL_MS);
+  }
 }
 
 /** Evaluates every alert on `productIds`. Changes to alerts wait until `tx` ends. */

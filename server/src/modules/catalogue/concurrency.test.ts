@@ -7,7 +7,7 @@ import {
   setPrice,
 } from '../../testing/catalogueClient';
 import {saveProduct, saveProducts} from '../../testing/productFixtures';
-import {POLL_OPTIONS, startServerForFile} from '../../testing/serverLifecycle';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {waitForBlockedQueries} from '../../testing/databaseLocks';
 import {updateProduct} from '../products/service';
 import {writeCatalogue} from './writeCatalogue';

@@ -3,7 +3,11 @@ import {and, eq, lt, notExists} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {subtractDays} from '../../time';
-import {evaluateAlerts, lockAlertEvaluation} from '../alerts/evaluation';
+import {
+  evaluateAlerts,
+  lockAlertEvaluation,
+  waitForAlertEvaluation,
+} from '../alerts/evaluation';
 import {
   lockAccountAlerts,
   matchOwnedAlerts,
@@ -42,6 +46,7 @@ export async function runDeviceTransaction<Result>(
   ) {
     await consumeRateLimit(context, NEW_DEVICE_LIMIT, clientAddress);
   }
+  await waitForAlertEvaluation(context.db);
   return context.db.transaction(async tx => {
     await lockAlertEvaluation(tx);
     const lastSeenAt = context.getNow();
