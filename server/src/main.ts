@@ -15,7 +15,8 @@ try {
   const server = await startServer({config: parseConfig(process.env)});
   const {logger} = server.context;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
+    // The handler stays installed, since npm forwards a signal that the process group also received.
+    process.on(signal, () => {
       logger.info({signal}, 'server stopping');
       void server.close().then(() => logger.info('server stopped'));
     });

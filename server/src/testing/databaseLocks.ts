@@ -1,5 +1,4 @@
 import {expect} from 'vitest';
-import {countLockWaiters} from './locks';
 import {POLL_OPTIONS} from './serverLifecycle';
 import type {TestServer} from './testServer';
 
@@ -8,7 +7,12 @@ export async function waitForBlockedQueries(
   server: TestServer,
   expectedCount: number,
 ) {
+  const query = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
   await expect
-    .poll(() => countLockWaiters(server.context), POLL_OPTIONS)
+    .poll(
+      async () => (await server.context.pool.query(query)).rowCount,
+      POLL_OPTIONS,
+    )
     .toBe(expectedCount);
 }
