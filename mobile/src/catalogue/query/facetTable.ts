@@ -6,6 +6,7 @@ import {sortNaturally} from './naturalOrder';
 
 /** A facet with more values than this is harder to choose from, and is listed later. */
 const PREFERRED_MAX_VALUE_COUNT = 12;
+const KEY_ORDER_SAMPLE_SIZE = 8;
 
 /** For each value of one spec key, the indexes of the rows that have it. */
 type IndexesByValue = Map<string, number[]>;
@@ -24,7 +25,7 @@ interface FacetColumn {
 
 /** The specs of a list of rows, both by value and by row. An index is a position in that list. */
 export interface FacetTable {
-  /** Most useful first. */
+  /** Most useful first, and in the retailer's order among equals. */
   columns: readonly FacetColumn[];
   valueIdsByIndex: readonly (readonly number[])[];
   valueCount: number;
@@ -62,6 +63,21 @@ async function readSpecs(
   return specsByKey;
 }
 
+/** Returns `keys` in the order that the retailer gave them in the first rows, and the rest by name. */
+async function orderSpecKeys(
+  database: CatalogueDatabase,
+  rowIds: readonly number[],
+  keys: string[],
+): Promise<Set<string>> {
+  const products = await database.readProducts(
+    rowIds.slice(0, KEY_ORDER_SAMPLE_SIZE),
+  );
+  const sampledKeys = products.flatMap(product =>
+    Object.keys(product?.specs ?? {}),
+  );
+  return new Set([...sampledKeys, ...keys.sort()]);
+}
+
 /** Prefers the brand, then keys that many products have and that divide them into a few groups. */
 function rateFacet({key, values}: FacetColumn): number {
   if (values.length === 1) {
@@ -86,7 +102,9 @@ export async function buildFacetTable(
   const valueIdsByIndex = rowIds.map((): number[] => []);
   const ratedColumns: {column: FacetColumn; rating: number}[] = [];
   let valueCount = 0;
-  for (const key of [...specsByKey.keys()].sort()) {
+  for (const key of await orderSpecKeys(database, rowIds, [
+    ...specsByKey.keys(),
+  ])) {
     const indexesByValue = specsByKey.get(key) as IndexesByValue;
     const values: FacetValue[] = [];
     const sortedValues = await sortNaturally(

@@ -198,3 +198,10 @@ it('lists the brand first, and keys that do not group products last', async () =
     'Kind',
   ]);
 });
+
+it('keeps the spec order of the retailer among equally useful keys', async () => {
+  const facets = await loadFacets(
+    ['1', '2'].map(value => ({Screen: value, Memory: value, Battery: value})),
+  );
+  expect(facets.map(({key}) => key)).toEqual(['Screen', 'Memory', 'Battery']);
+});

@@ -49,6 +49,9 @@ export function encodeEditedPostings(
   encoded: string | undefined,
   edits: PostingEdits,
 ): string | null {
+  if (!encoded && edits.length === 1) {
+    return `[${edits[0]}]`;
+  }
   const postings =
     encoded || edits.includes(REMOVAL_MARKER)
       ? applyEdits(decodePostings(encoded), edits)
