@@ -109,6 +109,12 @@ export const newsletterIssueSchema = z.object({
 });
 export type NewsletterIssue = z.output<typeof newsletterIssueSchema>;
 
+/** Response of `GET /newsletter-issues/:id`. */
+export const newsletterDocumentSchema = newsletterIssueSchema.extend({
+  html: z.string(),
+});
+export type NewsletterDocument = z.output<typeof newsletterDocumentSchema>;
+
 /** Response of `GET /catalogue`. */
 export const cataloguePageSchema = z.object({
   products: z.array(productSchema),
