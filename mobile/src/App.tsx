@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {BrandMark} from './components/BrandMark';
+import {RequiredUpdatePrompt} from './components/retailer/UpdateDialog';
 import {ToastHost} from './components/ToastHost';
 import {ServicesContext} from './context/ServicesContext';
 import {ThemeProvider, useTheme} from './context/ThemeContext';
@@ -34,6 +35,7 @@ function LoadedApp({runtime}: AppProps): ReactNode {
     <ThemeProvider preference={themePreference}>
       <ThemedStatusBar />
       <AppNavigation />
+      <RequiredUpdatePrompt />
       <ToastHost />
     </ThemeProvider>
   );

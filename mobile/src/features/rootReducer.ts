@@ -9,6 +9,7 @@ import {
 import {baseApi} from '../services/baseApi';
 import {accountSlice} from './account/accountSlice';
 import {alertsSlice} from './alerts/alertsSlice';
+import {backupSlice} from './backup/backupSlice';
 import {basketSlice} from './basket/basketSlice';
 import {checkoutSlice} from './checkout/checkoutSlice';
 import {browsingSlice} from './browsing/browsingSlice';
@@ -21,12 +22,14 @@ import {shakerSlice} from './offers/shakerSlice';
 import {ordersSlice} from './orders/ordersSlice';
 import {ordersTransform} from './orders/ordersStorage';
 import {priceHistorySlice} from './priceHistory/priceHistorySlice';
+import {retailerSlice} from './retailer/retailerSlice';
 import {settingsSlice} from './settings/settingsSlice';
 
 /** Each of these is stored under its own key, `persist:<name>`. */
 const PERSISTED_REDUCERS = {
   account: accountSlice.reducer,
   alerts: alertsSlice.reducer,
+  backup: backupSlice.reducer,
   basket: basketSlice.reducer,
   checkout: checkoutSlice.reducer,
   browsing: browsingSlice.reducer,
@@ -36,6 +39,7 @@ const PERSISTED_REDUCERS = {
   offers: offersSlice.reducer,
   orders: ordersSlice.reducer,
   priceHistory: priceHistorySlice.reducer,
+  retailer: retailerSlice.reducer,
   settings: settingsSlice.reducer,
 };
 

@@ -16,6 +16,7 @@ const SHARED_COLORS = {
   onHighlight: '#78350F',
   cameraBackground: '#020617',
   switchTrack: '#64748B',
+  pickupPin: '#047857',
 };
 
 export const LIGHT_COLORS = {

@@ -1,42 +1,59 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {MAX_FAVOURITE_COUNT, type Favourite} from '@voltagora/domain';
+import type {Favourite, Product} from '@voltagora/domain';
+import {mergeFavourites} from './mergeFavourites';
+
+export interface SavedFavourite extends Favourite {
+  /** Identifies the product once it has left the catalogue. */
+  name?: string;
+}
 
 interface FavouritesState {
   /** Newest first. */
-  items: Favourite[];
+  items: SavedFavourite[];
 }
 
 const initialState: FavouritesState = {items: []};
-
-function hasFavourite(state: FavouritesState, productId: string): boolean {
-  return state.items.some(item => item.productId === productId);
-}
 
 export const favouritesSlice = createSlice({
   name: 'favourites',
   initialState,
   reducers: {
-    favouriteAdded(state, {payload}: PayloadAction<Favourite>) {
-      if (
-        state.items.length < MAX_FAVOURITE_COUNT &&
-        !hasFavourite(state, payload.productId)
-      ) {
-        state.items.unshift(payload);
-      }
+    favouriteAdded(state, {payload}: PayloadAction<SavedFavourite>) {
+      state.items = mergeFavourites(state.items, [payload]);
     },
     favouriteRemoved(state, {payload: productId}: PayloadAction<string>) {
       state.items = state.items.filter(item => item.productId !== productId);
     },
-    favouritesCleared(state) {
-      state.items = [];
+    /** Local to this device: the backup receives only single additions and removals. */
+    favouritesCleared: () => initialState,
+    /** Local to this device, like `favouritesCleared`. */
+    favouritesReplaced(state, {payload}: PayloadAction<SavedFavourite[]>) {
+      state.items = payload;
+    },
+    productNamesRead(
+      state,
+      {payload: products}: PayloadAction<Pick<Product, 'id' | 'name'>[]>,
+    ) {
+      const namesById = new Map(products.map(({id, name}) => [id, name]));
+      for (const item of state.items) {
+        item.name ??= namesById.get(item.productId);
+      }
     },
   },
   selectors: {
     selectFavourites: state => state.items,
-    selectIsFavourite: hasFavourite,
+    selectFavouriteCount: state => state.items.length,
+    selectIsFavourite: (state, productId: string) =>
+      state.items.some(item => item.productId === productId),
   },
 });
 
-export const {favouriteAdded, favouriteRemoved, favouritesCleared} =
-  favouritesSlice.actions;
-export const {selectFavourites, selectIsFavourite} = favouritesSlice.selectors;
+export const {
+  favouriteAdded,
+  favouriteRemoved,
+  favouritesCleared,
+  favouritesReplaced,
+  productNamesRead,
+} = favouritesSlice.actions;
+export const {selectFavourites, selectFavouriteCount, selectIsFavourite} =
+  favouritesSlice.selectors;

@@ -14,6 +14,7 @@ import {CategoryShortcuts} from './components/CategoryShortcuts';
 import {FeaturedProducts} from './components/FeaturedProducts';
 import {NotificationsButton} from './components/NotificationsButton';
 import {OfferCarousel} from './components/OfferCarousel';
+import {LatestNewsletter} from './components/LatestNewsletter';
 import {RecentlyViewed} from './components/RecentlyViewed';
 import {SearchBar} from './components/SearchBar';
 
@@ -54,6 +55,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
           <FeaturedProducts type="top" />
           <FeaturedProducts type="new" />
           <CategoryShortcuts />
+          <LatestNewsletter />
           <RecentlyViewed />
         </ScreenScrollView>
       </CatalogueGate>

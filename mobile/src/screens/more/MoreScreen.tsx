@@ -1,12 +1,21 @@
 import type {ReactNode} from 'react';
-import {Screen} from '../../components/Screen';
+import {Screen, ScreenScrollView} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {AccountCard} from './components/AccountCard';
+import {DiscoveryRows, HelpRows, ShoppingRows} from './components/MenuRows';
+import {RestoreOffer} from './components/RestoreOffer';
 
-// TODO: not built yet.
 export function MoreScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="More" leading={null} />
+      <ScreenScrollView>
+        <AccountCard />
+        <RestoreOffer />
+        <ShoppingRows />
+        <DiscoveryRows />
+        <HelpRows />
+      </ScreenScrollView>
     </Screen>
   );
 }

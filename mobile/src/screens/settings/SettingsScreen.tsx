@@ -1,12 +1,23 @@
 import type {ReactNode} from 'react';
-import {Screen} from '../../components/Screen';
+import {Screen, ScreenScrollView} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {AccountSettings} from './components/AccountSettings';
+import {AppSettings} from './components/AppSettings';
+import {ClearActions} from './components/ClearActions';
+import {DataSettings} from './components/DataSettings';
+import {ThemeSettings} from './components/ThemeSettings';
 
-// TODO: not built yet.
 export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Settings" />
+      <ScreenScrollView>
+        <AccountSettings />
+        <DataSettings />
+        <ClearActions />
+        <ThemeSettings />
+        <AppSettings />
+      </ScreenScrollView>
     </Screen>
   );
 }
