@@ -8,6 +8,7 @@ const SHARED_COLORS = {
   gradientStart: '#3730A3',
   gradientEnd: '#4F46E5',
   gradientHighlight: '#818CF8',
+  logoShade: '#4338CA',
   discount: '#E11D48',
   /** Product pictures keep a light ground in both themes. */
   imageBackground: '#F1F5F9',
