@@ -43,6 +43,12 @@ export async function startPreviewHost(port: number): Promise<PreviewHost> {
     socket.once('close', () => upgradedSockets.delete(socket));
     if (request.url?.startsWith(`${API_PATH}/`)) {
       proxy.forwardUpgrade(request, socket);
+    } else if (
+      !request.headers['sec-websocket-protocol']?.startsWith('vite-')
+    ) {
+      // Expo's development code tries to reach Metro. Left pending, that handshake would
+      // block the app's socket, since a browser opens one at a time for each host.
+      socket.destroy();
     }
   });
   await once(httpServer.listen(port, LOOPBACK_HOST), 'listening');

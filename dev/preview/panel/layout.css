@@ -75,7 +75,7 @@ main {
 .panel {
   display: grid;
   flex: 1 1 340px;
-  grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
   align-items: start;
   gap: 16px;
   padding: 20px 24px 24px 8px;
