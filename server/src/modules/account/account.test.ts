@@ -51,9 +51,13 @@ it('ignores id, email and passwordHash, so no other account changes', async () =
   await startAnotherSession(server, customer);
 });
 
-it('changes the password and ends only the other sessions', async () => {
+it('changes the password and ends only the other sessions and their devices', async () => {
   const otherDevice = await startAnotherSession(server, customer);
   const {user, password} = customer;
+  const phones = [
+    await registerDevice(server, customer),
+    await registerDevice(server, otherDevice),
+  ];
   await customer.api
     .post('/account/password')
     .send({currentPassword: password, newPassword: 'a new password'})
@@ -61,6 +65,15 @@ it('changes the password and ends only the other sessions', async () => {
 
   await customer.api.get('/account').expect(200);
   await otherDevice.api.get('/account').expect(401);
+  const order = await placeTestOrder(customer, [
+    await saveProduct(server.context),
+  ]);
+  await server.admin
+    .post(`/admin/orders/${order.id}/status`)
+    .send({status: 'packed'})
+    .expect(200);
+  expect(await phones[0]!.listMessages()).toHaveLength(1);
+  expect(await phones[1]!.listMessages()).toEqual([]);
   await server.api
     .post('/auth/refresh')
     .send({refreshToken: otherDevice.refreshToken})

@@ -66,6 +66,7 @@ export async function changePassword(
   const user = await verifyCurrentPassword(context, userId, currentPassword);
   const passwordHash = await hashPassword(newPassword);
   await context.db.transaction(async tx => {
+    await lockAlertEvaluation(tx);
     await lockVerifiedUser(tx, user);
     await tx.update(users).set({passwordHash}).where(eq(users.id, userId));
     await deleteResetCode(context, tx, user.email);

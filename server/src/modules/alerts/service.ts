@@ -20,12 +20,12 @@ function runAlertTransaction<Result>(
   request: DeviceRequest,
   applyChanges: (tx: Transaction, device: Device) => Promise<Result>,
 ): Promise<Result> {
-  const userId = request.customer?.userId ?? null;
+  const {context, customer} = request;
   return runDeviceTransaction(request, async (tx, device) => {
-    if (device.userId === userId) {
+    if (device.userId === (customer?.userId ?? null)) {
       return applyChanges(tx, device);
     }
-    if (device.userId !== null || userId === null) {
+    if (device.userId !== null || customer === null) {
       throw new ApiError(
         'unauthorized',
         "the device is attached to an account and needs that account's access token",
@@ -33,7 +33,7 @@ function runAlertTransaction<Result>(
     }
     return applyChanges(
       tx,
-      await attachDevice(tx, device, userId, request.context.getNow()),
+      await attachDevice(tx, device, customer, context.getNow()),
     );
   });
 }

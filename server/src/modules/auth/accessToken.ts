@@ -14,11 +14,6 @@ export interface Customer {
   sessionId: string;
 }
 
-interface AccessTokenClaims extends Customer {
-  /** The session's generation when the token was issued. */
-  generation: number;
-}
-
 // Given the secret's bytes, jose would import the key again for every request.
 const getSigningKey = memoizeByOwner(({jwtSecret}: ServerConfig) =>
   subtle.importKey(
@@ -32,10 +27,10 @@ const getSigningKey = memoizeByOwner(({jwtSecret}: ServerConfig) =>
 
 export async function signAccessToken(
   context: ServerContext,
-  {userId, sessionId, generation}: AccessTokenClaims,
+  {userId, sessionId}: Customer,
 ): Promise<string> {
   const now = context.getNow();
-  return new SignJWT({sid: sessionId, gen: generation})
+  return new SignJWT({sid: sessionId})
     .setProtectedHeader({alg: ALGORITHM})
     .setSubject(userId)
     .setIssuedAt(now)
@@ -47,22 +42,18 @@ export async function signAccessToken(
 export async function verifyAccessToken(
   context: ServerContext,
   token: string,
-): Promise<AccessTokenClaims> {
+): Promise<Customer> {
   try {
-    const {payload} = await jwtVerify<{sub: string; sid: string; gen: number}>(
+    const {payload} = await jwtVerify<{sub: string; sid: string}>(
       token,
       await getSigningKey(context.config),
       {
         algorithms: [ALGORITHM],
         currentDate: context.getNow(),
-        requiredClaims: ['sub', 'sid', 'gen', 'exp'],
+        requiredClaims: ['sub', 'sid', 'exp'],
       },
     );
-    return {
-      userId: payload.sub,
-      sessionId: payload.sid,
-      generation: payload.gen,
-    };
+    return {userId: payload.sub, sessionId: payload.sid};
   } catch (error) {
     if (error instanceof errors.JOSEError) {
       throw new ApiError(

@@ -1,4 +1,4 @@
-import {and, eq, lt, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../db/database';
 import {ApiError} from '../../http/ApiError';
@@ -8,7 +8,7 @@ import {sessions} from './tables';
 
 const getSessionQuery = memoizeByOwner((db: Database) =>
   db
-    .select({receivedGeneration: sessions.receivedGeneration})
+    .select({id: sessions.id})
     .from(sessions)
     .where(eq(sessions.id, sql.placeholder('sessionId')))
     .prepare('select_session'),
@@ -19,24 +19,12 @@ export async function authenticateCustomer(
   context: ServerContext,
   accessToken: string,
 ): Promise<Customer> {
-  const {generation, ...customer} = await verifyAccessToken(
-    context,
-    accessToken,
-  );
-  const [session] = await getSessionQuery(context.db).execute(customer);
+  const customer = await verifyAccessToken(context, accessToken);
+  const [session] = await getSessionQuery(context.db).execute({
+    sessionId: customer.sessionId,
+  });
   if (!session) {
     throw new ApiError('unauthorized', 'the session has ended');
-  }
-  if (session.receivedGeneration < generation) {
-    await context.db
-      .update(sessions)
-      .set({receivedGeneration: generation})
-      .where(
-        and(
-          eq(sessions.id, customer.sessionId),
-          lt(sessions.receivedGeneration, generation),
-        ),
-      );
   }
   return customer;
 }

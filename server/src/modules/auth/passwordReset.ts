@@ -12,7 +12,6 @@ import {defineJob, enqueueJob} from '../../jobs/job';
 import {users} from '../account/tables';
 import {findUserByEmail} from '../account/users';
 import {lockAlertEvaluation} from '../alerts/evaluation';
-import {devices} from '../devices/tables';
 import {consumeRateLimit} from '../rateLimits/service';
 import {computeKeyedHash, hashPassword} from './hashing';
 import {RESET_REQUEST_LIMIT} from './limits';
@@ -151,8 +150,6 @@ export async function confirmPasswordReset(
       throw createResetCodeError();
     }
     await endUserSessions(tx, user.id);
-    // A device token alone reads push messages. Each phone registers again when it signs in.
-    await tx.delete(devices).where(eq(devices.userId, user.id));
   });
 }
 

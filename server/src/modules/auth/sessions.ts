@@ -7,6 +7,7 @@ import {generateId} from '../../db/ids';
 import {ApiError} from '../../http/ApiError';
 import type {UserRow} from '../account/tables';
 import {getUser, toUser} from '../account/users';
+import {devices} from '../devices/tables';
 import {signAccessToken} from './accessToken';
 import {computeKeyedHash, hashRefreshToken} from './hashing';
 import {
@@ -45,11 +46,7 @@ async function issueTokens(
     .values({tokenHash: hashRefreshToken(refreshToken), sessionId, generation})
     .onConflictDoNothing();
   return {
-    accessToken: await signAccessToken(context, {
-      userId,
-      sessionId,
-      generation,
-    }),
+    accessToken: await signAccessToken(context, {userId, sessionId}),
     refreshToken,
   };
 }
@@ -63,7 +60,6 @@ export async function startSession(
     id: generateId(),
     userId: user.id,
     generation: 0,
-    receivedGeneration: 0,
     expiresAt: calculateSessionExpiry(context.getNow()),
   };
   await tx.insert(sessions).values(session);
@@ -72,18 +68,11 @@ export async function startSession(
   return {...tokens, user: toUser(user)};
 }
 
-/**
- * A rotated token is a retry, however late, while no newer token has been presented: the response
- * that carried its successor was lost. After that it is a retry only within the window.
- */
-function isTokenReused(
-  session: SessionRow,
-  {generation, rotatedAt}: RefreshTokenRow,
-  now: Date,
-): boolean {
+/** Within the window, a rotated token is a retry after a lost response. */
+function isTokenReused({rotatedAt}: RefreshTokenRow, now: Date): boolean {
   return (
-    generation < session.receivedGeneration &&
-    now.getTime() - (rotatedAt?.getTime() ?? 0) > ROTATION_RETRY_WINDOW_MS
+    rotatedAt !== null &&
+    now.getTime() - rotatedAt.getTime() > ROTATION_RETRY_WINDOW_MS
   );
 }
 
@@ -94,12 +83,11 @@ async function recordRotation(
   token: RefreshTokenRow,
   now: Date,
 ): Promise<SessionRow> {
-  if (token.generation < session.receivedGeneration) {
+  if (token.generation < session.generation) {
     return session;
   }
   const changes = {
     generation: token.generation + 1,
-    receivedGeneration: token.generation,
     expiresAt: calculateSessionExpiry(now),
   };
   await tx.update(sessions).set(changes).where(eq(sessions.id, session.id));
@@ -143,7 +131,7 @@ async function rotateTokens(
     return null;
   }
   const now = context.getNow();
-  if (session.expiresAt <= now || isTokenReused(session, token, now)) {
+  if (session.expiresAt <= now || isTokenReused(token, now)) {
     await tx.delete(sessions).where(eq(sessions.id, session.id));
     return null;
   }
@@ -181,6 +169,10 @@ export async function endSession(
     .where(hasRefreshToken(executor, hashRefreshToken(refreshToken)));
 }
 
+/**
+ * Also unregisters the devices of those sessions, because a device token alone reads push messages.
+ * `tx` must have called `lockAlertEvaluation`.
+ */
 export async function endUserSessions(
   tx: Transaction,
   userId: string,
@@ -192,6 +184,14 @@ export async function endUserSessions(
       and(
         eq(sessions.userId, userId),
         exceptSessionId ? ne(sessions.id, exceptSessionId) : undefined,
+      ),
+    );
+  await tx
+    .delete(devices)
+    .where(
+      and(
+        eq(devices.userId, userId),
+        exceptSessionId ? ne(devices.sessionId, exceptSessionId) : undefined,
       ),
     );
 }

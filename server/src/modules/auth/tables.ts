@@ -12,8 +12,6 @@ export const sessions = pgTable(
       .references(() => users.id, {onDelete: 'cascade'}),
     /** The generation of the newest tokens. Each rotation adds one. */
     generation: integer().notNull(),
-    /** The newest generation of which a client has presented either token. */
-    receivedGeneration: integer().notNull(),
     expiresAt: createInstantColumn().notNull(),
   },
   table => [index('sessions_user_index').on(table.userId)],

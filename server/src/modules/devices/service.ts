@@ -64,19 +64,22 @@ export async function runDeviceTransaction<Result>(
   });
 }
 
-/** Gives `device` and its guest alerts to `userId`, whose other devices they then notify too. */
+/** Gives `device` and its guest alerts to the customer, whose other devices they then notify too. */
 export async function attachDevice(
   tx: Transaction,
   device: Device,
-  userId: string,
+  {userId, sessionId}: Customer,
   now: Date,
 ): Promise<Device> {
   if (device.userId !== null) {
     // These messages belong to the previous account.
     await tx.delete(notifications).where(eq(notifications.deviceId, device.id));
   }
-  const attachedDevice = {...device, userId};
-  await tx.update(devices).set({userId}).where(eq(devices.id, device.id));
+  const attachedDevice = {...device, userId, sessionId};
+  await tx
+    .update(devices)
+    .set({userId, sessionId})
+    .where(eq(devices.id, device.id));
   await moveGuestAlerts(tx, device.id, userId);
   await evaluateAlerts(tx, matchOwnedAlerts(attachedDevice), now);
   return attachedDevice;
@@ -91,10 +94,10 @@ export function updateDevice(
   return runDeviceTransaction(request, async (tx, device) => {
     await tx
       .update(devices)
-      .set({pushEnabled})
+      .set({pushEnabled, sessionId: customer?.sessionId})
       .where(eq(devices.id, device.id));
     if (customer && customer.userId !== device.userId) {
-      await attachDevice(tx, device, customer.userId, context.getNow());
+      await attachDevice(tx, device, customer, context.getNow());
     } else if (pushEnabled) {
       await evaluateAlerts(tx, matchOwnedAlerts(device), context.getNow());
     }

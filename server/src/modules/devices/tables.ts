@@ -10,6 +10,8 @@ export const devices = pgTable(
     tokenHash: text().notNull().unique('devices_token_hash_unique'),
     /** Null for a guest. */
     userId: text().references(() => users.id, {onDelete: 'cascade'}),
+    /** The session that last registered the device; it can have ended. Null for a guest. */
+    sessionId: text(),
     pushEnabled: boolean().notNull().default(false),
     lastSeenAt: createInstantColumn().notNull(),
   },

@@ -1,5 +1,14 @@
 CREATE TABLE "users" (
-	"id" text PRIMARY KEY NOT NULL
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"addresses" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"invoice_details" jsonb,
+	"auto_sign_in" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
 CREATE TABLE "price_alerts" (
@@ -24,6 +33,46 @@ CREATE TABLE "audit_entries" (
 	"outcome" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" text NOT NULL,
+	"generation" integer NOT NULL,
+	"rotated_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"generation" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "backups" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"settings" jsonb NOT NULL,
+	"favourites" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "basket_merges" (
+	"user_id" text NOT NULL,
+	"idempotency_key" text NOT NULL,
+	CONSTRAINT "basket_merges_user_id_idempotency_key_pk" PRIMARY KEY("user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "baskets" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"lines" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "catalogue_revisions" (
 	"updated_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
 	"product_count" integer NOT NULL
@@ -39,10 +88,18 @@ CREATE TABLE "categories" (
 	"is_deleted" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "couriers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"tracking_url_template" text NOT NULL,
+	"is_default" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "devices_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"token_hash" text NOT NULL,
 	"user_id" text,
+	"session_id" text,
 	"push_enabled" boolean DEFAULT false NOT NULL,
 	"last_seen_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "devices_token_hash_unique" UNIQUE("token_hash")
@@ -84,6 +141,33 @@ CREATE TABLE "web_offers" (
 	"is_announced" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"is_deleted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 100001 CACHE 1),
+	"user_id" text,
+	"idempotency_key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"lines" jsonb NOT NULL,
+	"subtotal_cents" bigint NOT NULL,
+	"delivery_fee_cents" bigint NOT NULL,
+	"cod_fee_cents" bigint NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"payment_method" text NOT NULL,
+	"document_type" text NOT NULL,
+	"invoice" jsonb,
+	"address" jsonb NOT NULL,
+	"recipient" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"status_history" jsonb NOT NULL,
+	"tracking_number" text,
+	"tracking_url" text,
+	"courier_id" text,
+	"courier_name" text,
+	"document_details" jsonb,
+	CONSTRAINT "orders_sequence_number_unique" UNIQUE("sequence_number"),
+	CONSTRAINT "orders_idempotency_key_unique" UNIQUE("user_id","idempotency_key")
 );
 --> statement-breakpoint
 CREATE TABLE "price_points" (
@@ -151,14 +235,25 @@ CREATE TABLE "stores" (
 --> statement-breakpoint
 ALTER TABLE "price_alerts" ADD CONSTRAINT "price_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_alerts" ADD CONSTRAINT "price_alerts_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "backups" ADD CONSTRAINT "backups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "basket_merges" ADD CONSTRAINT "basket_merges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "baskets" ADD CONSTRAINT "baskets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "price_alerts_product_index" ON "price_alerts" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "categories_updated_at_index" ON "categories" USING btree ("updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "couriers_single_default_index" ON "couriers" USING btree ("is_default") WHERE is_default;--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_device_index" ON "notifications" USING btree ("device_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "web_offers_product_index" ON "web_offers" USING btree ("product_id") WHERE not is_deleted;--> statement-breakpoint
 CREATE INDEX "web_offers_updated_at_index" ON "web_offers" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "orders_user_index" ON "orders" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_status_index" ON "orders" USING btree ("status","sequence_number");--> statement-breakpoint
 CREATE INDEX "products_sync_index" ON "products" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "products_category_index" ON "products" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "stores_updated_at_index" ON "stores" USING btree ("updated_at");
