@@ -18,11 +18,11 @@ function logIn(app: App, email: string, password: string) {
   return app.admin.sendRequest('POST', '/auth/login', {email, password});
 }
 
-test('reports each sign-in failure without losing the input, and stays signed in offline', async ({
+test('reports each sign-in failure without losing the input, and stays signed in until the session ends', async ({
   openApp,
 }) => {
   const app = await openApp();
-  const {email, password} = await registerCustomer(app.admin);
+  const {email, password, endOtherSessions} = await registerCustomer(app.admin);
   await openSignIn(app);
   await auditScreen(app, 'auth-sign-in');
   await app.pressButton('Sign in');
@@ -56,6 +56,16 @@ test('reports each sign-in failure without losing the input, and stays signed in
     app.getByText('Changes to your account need a connection'),
   ).toBeVisible();
   await expect(app.getByText(email)).toBeVisible();
+
+  await endOtherSessions();
+  await app.device.updateState({connectionType: 'wifi'});
+  await expect(app.getByText('Welcome back')).toBeVisible();
+  await auditScreen(app, 'auth-expired');
+  await app.pressButton(/^Sign out of this phone/);
+  await app.pressButton('Sign out');
+  await expect
+    .poll(() => app.device.getStorageItem('persist:account'))
+    .not.toContain(email);
 });
 
 test('registers after field errors and a taken e-mail address', async ({

@@ -1,4 +1,5 @@
 import {KNOWN_PRODUCTS} from '../dev/seed/knownProducts';
+import {waitForCatalogue} from './support/browsing';
 import {
   ADDRESS,
   addToBasket,
@@ -117,10 +118,11 @@ test('blocks an unavailable line, and asks to confirm a price that changed durin
   openApp,
 }) => {
   const app = await openApp();
+  await waitForCatalogue(app);
   const customer = await prepareBasket(app, [ean8, upcA]);
-  const refresh = app.page.waitForResponse(/\/products\?ids=/);
+  // With product refreshes stalled, only the order's response reports the changes.
+  await app.page.route(/\/products\?ids=/, () => {});
   await openReview(app);
-  await refresh;
   await app.admin.updateProduct(upcA.code, {stockStatus: 'out_of_stock'});
   await app.pressButton('Place order · pay €171.60');
   await expect(app.getByText('Not available')).toBeVisible();

@@ -7,7 +7,7 @@ import {
 import {listenForChange} from '../lifecycle/listenForChange';
 import {selectSettings} from '../settings/settingsSlice';
 import {selectUser, sessionExpired, sessionRestored} from './accountSlice';
-import {fetchAccount, runAccountTask} from './accountThunks';
+import {fetchAccount, runAccountTask, updateAccount} from './accountThunks';
 
 async function restoreSession({
   dispatch,
@@ -48,6 +48,11 @@ export function addAccountListeners(startListening: StartListening): void {
   listenForChange(
     startListening,
     state => selectSettings(state).autoSignIn,
-    (autoSignIn, {extra}) => extra.sessionTokens.setPersistent(autoSignIn),
+    async (autoSignIn, {dispatch, extra}) => {
+      await extra.sessionTokens.setPersistent(autoSignIn);
+      await dispatch(
+        runAccountTask(() => dispatch(updateAccount({autoSignIn}))),
+      );
+    },
   );
 }

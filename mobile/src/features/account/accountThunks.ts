@@ -34,10 +34,12 @@ export function revokeToken(revocation: Revocation): AppThunk<Promise<void>> {
 
 /** Works offline, and never rejects. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {sessionTokens, flushState}) => {
+  return async (dispatch, _getState, {sessionTokens, toasts, flushState}) => {
     // The session ends first, so no listener of `signedOut` sends a request as this account.
     const sessionEnd = sessionTokens.endSession();
     dispatch(signedOut());
+    // An Undo or Retry button would still act on this account's data.
+    toasts.clearToast();
     const token = await sessionEnd;
     if (token !== null) {
       await dispatch(revokeToken({type: 'refreshToken', token}));

@@ -13,6 +13,7 @@ import {signIn} from '../../features/account/accountThunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {AuthLayout} from './components/AuthLayout';
+import {ExpiredAccountGroup} from './components/ExpiredAccountGroup';
 
 function getIntroduction(
   isCheckingOut: boolean,
@@ -98,6 +99,7 @@ export function SignInScreen({
           onPress={() => openScreen('Register')}
         />
       </RowGroup>
+      {expiredAccount && <ExpiredAccountGroup email={expiredAccount.email} />}
     </AuthLayout>
   );
 }

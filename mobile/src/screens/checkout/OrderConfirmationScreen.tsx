@@ -7,7 +7,6 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import {AppText, LiveText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {GradientPanel} from '../../components/GradientPanel';
 import {IconTile} from '../../components/IconTile';
 import {ListRow, RowGroup} from '../../components/ListRow';
@@ -20,6 +19,7 @@ import {selectUser} from '../../features/account/accountSlice';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useRouteRemoval} from '../../hooks/useRouteRemoval';
 import type {ScreenProps} from '../../navigation/routes';
+import {DelayedButton} from './components/DelayedButton';
 
 function OrderNumberPanel({order}: {order: Order}): ReactNode {
   const email = useAppSelector(state => selectUser(state)?.email);
@@ -60,7 +60,7 @@ export function OrderConfirmationScreen({
   return (
     <Screen
       footer={
-        <Button
+        <DelayedButton
           label="Continue shopping"
           onPress={() => navigation.popTo('Tabs', {screen: 'HomeTab'})}
         />

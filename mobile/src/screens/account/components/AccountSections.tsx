@@ -103,9 +103,10 @@ export function AccountSections({
       <HeadlinePanel
         icon="account-circle-outline"
         title={user.name}
-        message={user.email}
+        message="Your Voltagora account"
       />
       <RowGroup label="Profile">
+        <ListRow icon="email-outline" title="E-mail" subtitle={user.email} />
         <ListRow
           icon="card-account-details-outline"
           title="Name and phone"

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
+import {OfflineNote} from '../../../components/OfflineNote';
 import {Screen, ScreenScrollView} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {selectUserId} from '../../../features/account/accountSlice';
@@ -38,7 +39,10 @@ export function AuthLayout({
   return (
     <Screen footer={footer}>
       <ScreenHeader title={title} />
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView>
+        <OfflineNote message="You’re offline. Connect to continue." />
+        {children}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -84,7 +84,7 @@ export function ResetCodeForm({
       <HeadlinePanel
         icon="email-fast-outline"
         title="Check your inbox"
-        message={`If ${email} has an account, we’ve sent it a code.`}
+        message="If that address has an account, we’ve sent it a code."
       />
       <FormField form={form} name="code" type="resetCode" nextName="password" />
       <FormField
@@ -104,6 +104,7 @@ export function ResetCodeForm({
         <ListRow
           icon="email-edit-outline"
           title="Use another address"
+          subtitle={`You entered ${email}`}
           onPress={onChangeEmail}
         />
       </RowGroup>

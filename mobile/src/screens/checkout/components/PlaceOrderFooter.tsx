@@ -1,16 +1,13 @@
 import {calculateOrderTotals, formatPrice} from '@voltagora/domain';
-import {useEffect, useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {OfflineNote} from '../../../components/OfflineNote';
 import {UnavailableLinesBanner} from '../../../components/order/UnavailableLinesBanner';
 import {TermsLink} from '../../../components/TermsLink';
 import {selectIsOffline} from '../../../features/lifecycle/lifecycleSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import type {OrderPlacement} from '../useOrderPlacement';
-
-// The button appears where Continue was, so a double tap on Continue must not reach it.
-const ACTIVATION_DELAY_MS = 400;
+import {DelayedButton} from './DelayedButton';
 
 interface PlaceOrderFooterProps {
   placement: OrderPlacement;
@@ -24,11 +21,6 @@ export function PlaceOrderFooter({
   onSubmit,
 }: PlaceOrderFooterProps): ReactNode {
   const isOffline = useAppSelector(selectIsOffline);
-  const [isActive, setIsActive] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(true), ACTIVATION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
   const unavailableLines = lines.filter(line => line.isUnavailable);
   return (
     <>
@@ -42,9 +34,9 @@ export function PlaceOrderFooter({
       )}
       <UnavailableLinesBanner lines={unavailableLines} />
       <TermsLink prefix="By ordering you accept the" />
-      <Button
+      <DelayedButton
         label={`Place order · pay ${formatPrice(calculateOrderTotals(lines).totalCents)}`}
-        disabled={!isActive || isOffline || unavailableLines.length > 0}
+        disabled={isOffline || unavailableLines.length > 0}
         isBusy={isBusy}
         onPress={onSubmit}
       />
