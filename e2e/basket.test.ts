@@ -42,10 +42,10 @@ test('edits lines, reaches free delivery at exactly €50.00, and undoes a remov
   await expect(getAmountRow(app, 'Total €52.00')).toBeVisible();
   await auditScreen(app, 'basket');
 
-  const {x, y, width, height} = (await getLine(app, priced1790).boundingBox())!;
-  await app.page.mouse.move(x + width - 100, y + height - 20);
+  const {x, y, width} = (await getLine(app, priced1790).boundingBox())!;
+  await app.page.mouse.move(x + width - 100, y + 40);
   await app.page.mouse.down();
-  await app.page.mouse.move(x + 10, y + height - 20, {steps: 12});
+  await app.page.mouse.move(x + 10, y + 40, {steps: 12});
   await app.page.mouse.up();
   await expect(app.getTab('Basket')).toHaveAccessibleName('Basket, 3 items');
 });

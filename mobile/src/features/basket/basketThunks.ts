@@ -163,6 +163,10 @@ export function removeFromBasket(productIds: readonly string[]): AppThunk {
     const lines = selectBasketLines(getState()).filter(line =>
       productIds.includes(line.productId),
     );
+    // A repeated call must not replace the first call's Undo.
+    if (lines.length === 0) {
+      return;
+    }
     lines.forEach(({productId}) =>
       dispatch(editLine({type: 'remove', productId})),
     );

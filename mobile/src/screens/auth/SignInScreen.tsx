@@ -28,7 +28,7 @@ function getIntroduction(
   return hasExpired
     ? {
         title: 'Welcome back',
-        message: 'Sign in again to carry on where you left off.',
+        message: 'Your session has ended. Sign in again to carry on.',
       }
     : {
         title: 'Welcome',

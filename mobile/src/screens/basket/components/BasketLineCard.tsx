@@ -28,63 +28,88 @@ function AvailabilityBadge({product, status}: BasketItem): ReactNode {
   );
 }
 
+function ProductLink({
+  item,
+  isSwiping,
+}: {
+  item: BasketItem;
+  isSwiping: boolean;
+}): ReactNode {
+  const {productId, product, name} = item;
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      onPress={() => isSwiping || navigation.push('ProductDetail', {productId})}
+      style={styles.product}>
+      <ProductImage url={product?.imageUrls[0]} style={styles.image} />
+      <View style={styles.text}>
+        <AppText variant="name" numberOfLines={3}>
+          {name}
+        </AppText>
+        <AvailabilityBadge {...item} />
+      </View>
+    </Touchable>
+  );
+}
+
+function QuantityRow({
+  productId,
+  name,
+  qty,
+  unitPriceCents,
+}: BasketItem): ReactNode {
+  const dispatch = useAppDispatch();
+  return (
+    <View style={styles.controls}>
+      <QuantityStepper
+        qty={qty}
+        productName={name}
+        onChange={nextQty => dispatch(changeLineQty(productId, nextQty))}
+      />
+      <View accessible style={styles.amounts}>
+        <AppText variant="price" color="primaryText">
+          {formatPrice(qty * unitPriceCents)}
+        </AppText>
+        {qty > 1 && (
+          <AppText
+            variant="caption"
+            color="textSecondary">{`${formatPrice(unitPriceCents)} each`}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
 /** Takes the item's fields as props, so a change to one line redraws one card. */
 export const BasketLineCard = memo(function BasketLineCardView(
   item: BasketItem,
 ): ReactNode {
-  const {productId, product, name, qty, unitPriceCents, status} = item;
+  const {productId, name, unitPriceCents, status} = item;
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const removeLine = (): void => dispatch(removeFromBasket([productId]));
   return (
     <SwipeToRemove onRemove={removeLine}>
-      <Card role="group" aria-label={name} padding={10} style={styles.card}>
-        <View style={styles.row}>
-          <Touchable
-            onPress={() => navigation.push('ProductDetail', {productId})}
-            style={styles.product}>
-            <ProductImage url={product?.imageUrls[0]} style={styles.image} />
-            <View style={styles.text}>
-              <AppText variant="name" numberOfLines={3}>
-                {name}
-              </AppText>
-              <AvailabilityBadge {...item} />
-            </View>
-          </Touchable>
-          <IconButton
-            variant="plain"
-            icon="trash-can-outline"
-            label={`Remove ${name}`}
-            onPress={removeLine}
-            style={styles.removeButton}
-          />
-        </View>
-        {status === 'available' && (
-          <PriceChangeBadge
-            previousCents={item.priceAtAddCents}
-            currentCents={unitPriceCents}
-          />
-        )}
-        {status !== 'unavailable' && (
-          <View style={styles.controls}>
-            <QuantityStepper
-              qty={qty}
-              productName={name}
-              onChange={nextQty => dispatch(changeLineQty(productId, nextQty))}
+      {isSwiping => (
+        <Card role="group" aria-label={name} padding={10} style={styles.card}>
+          <View style={styles.row}>
+            <ProductLink item={item} isSwiping={isSwiping} />
+            <IconButton
+              variant="plain"
+              icon="trash-can-outline"
+              label={`Remove ${name}`}
+              onPress={removeLine}
+              style={styles.removeButton}
             />
-            <View accessible style={styles.amounts}>
-              <AppText variant="price" color="primaryText">
-                {formatPrice(qty * unitPriceCents)}
-              </AppText>
-              {qty > 1 && (
-                <AppText
-                  variant="caption"
-                  color="textSecondary">{`${formatPrice(unitPriceCents)} each`}</AppText>
-              )}
-            </View>
           </View>
-        )}
-      </Card>
+          {status === 'available' && (
+            <PriceChangeBadge
+              previousCents={item.priceAtAddCents}
+              currentCents={unitPriceCents}
+            />
+          )}
+          {status !== 'unavailable' && <QuantityRow {...item} />}
+        </Card>
+      )}
     </SwipeToRemove>
   );
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, {
@@ -38,21 +38,25 @@ function renderBackground(progress: SharedValue<number>): ReactNode {
   return <RemovalBackground progress={progress} />;
 }
 
-/** Calls `onRemove` when `children` is swiped to the left. */
+/** Calls `onRemove` when its content is swiped to the left. */
 export function SwipeToRemove({
   onRemove,
   children,
 }: {
   onRemove(): void;
-  children: ReactNode;
+  /** With a mouse, the end of a swipe is also a press, which the content ignores by `isSwiping`. */
+  children(isSwiping: boolean): ReactNode;
 }): ReactNode {
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       rightThreshold={REMOVAL_DISTANCE}
       overshootRight={false}
       renderRightActions={renderBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onRemove}>
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
