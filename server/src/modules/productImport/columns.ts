@@ -17,6 +17,7 @@ import {
   validateValue,
 } from '../spreadsheets/cellParsers';
 import {splitList, splitPath, toKeyword} from '../spreadsheets/cellText';
+import {MAX_ROW_COUNT} from '../spreadsheets/limits';
 import type {DecimalSeparator} from '../spreadsheets/numbers';
 import type {Cell} from '../spreadsheets/sheet';
 import {
@@ -204,6 +205,6 @@ function findSpecColumn(header: string): FieldColumn | undefined {
 
 export const PRODUCT_FORMAT: TableFormat = {
   keyFields: ['code'],
-  maxRowCount: 250_000,
+  maxRowCount: MAX_ROW_COUNT,
   findColumn: header => findSpecColumn(header) ?? findFixedColumn(header),
 };

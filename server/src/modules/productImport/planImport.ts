@@ -1,11 +1,10 @@
 import {hash} from 'node:crypto';
 import {setImmediate} from 'node:timers/promises';
 import {MAX_SPEC_COUNT, normalizeProductCode} from '@voltagora/domain';
-import {splitIntoBatches} from '../../db/batches';
+import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {Transaction} from '../../db/database';
 import {generateId} from '../../db/ids';
-import {findProductsByCodes} from '../products/queries';
-import type {ProductRow} from '../products/tables';
+import {products, type ProductRow} from '../products/tables';
 import {
   decodeBatch,
   type ParsedRow,
@@ -14,14 +13,29 @@ import {
 import {BarcodeClaims} from './BarcodeClaims';
 import type {ProductValues} from './columns';
 import {ImportPlan, LINK_FIELDS, type PlannedProduct} from './ImportPlan';
-import {matchSpecColumns, mergeSpecs} from './specColumns';
+import {hasTooManySpecs, matchSpecColumns} from './specColumns';
 
 const NEW_PRODUCT_FIELDS = ['name', 'categoryPath', 'priceCents'] as const;
+
+type StoredProduct = Pick<ProductRow, 'id' | 'isDeleted' | 'specs'>;
+
+/** Reads only what the plan needs, which takes a fraction of the time of whole rows. */
+async function findStoredProducts(
+  tx: Transaction,
+  codes: readonly string[],
+): Promise<Map<string, StoredProduct>> {
+  const {id, codeKey, isDeleted, specs} = products;
+  const rows = await tx
+    .select({id, codeKey, isDeleted, specs})
+    .from(products)
+    .where(isAnyOf(codeKey, codes.map(normalizeProductCode)));
+  return new Map(rows.map(row => [row.codeKey, row]));
+}
 
 function planProduct(
   plan: ImportPlan,
   {row, values, errors}: ParsedRow<ProductValues>,
-  stored: ProductRow | undefined,
+  stored: StoredProduct | undefined,
 ): PlannedProduct {
   const {code = '', barcodes, relatedCodes, alternativeCodes} = values;
   const live = stored?.isDeleted ? undefined : stored;
@@ -43,8 +57,7 @@ function planProduct(
     const message = `no product has the code ${code}, and a new product needs name, category and price`;
     plan.rejectProduct(product, missingField, '', message);
   }
-  const specs = mergeSpecs(plan.specColumns, live?.specs ?? {}, values);
-  if (Object.keys(specs).length > MAX_SPEC_COUNT) {
+  if (hasTooManySpecs(plan.specColumns, live?.specs ?? {}, values)) {
     const message = `a product can have at most ${MAX_SPEC_COUNT} specs`;
     plan.rejectProduct(product, 'code', code, message);
   }
@@ -96,7 +109,7 @@ async function rejectUnknownLinks(
         ),
       )
       .filter(({key}) => !plan.linkedIdsByCodeKey.has(key));
-    const storedRows = await findProductsByCodes(
+    const storedRows = await findStoredProducts(
       tx,
       externalLinks.map(({code}) => code),
     );
@@ -113,7 +126,6 @@ async function rejectUnknownLinks(
         plan.linkedIdsByCodeKey.set(key, id);
       }
     }
-    await setImmediate();
   }
 }
 
@@ -130,7 +142,7 @@ export async function planImport(
   const repeatedProducts = new Set<PlannedProduct>();
   for (const batch of table.batches) {
     const rows = decodeBatch(batch);
-    const storedRows = await findProductsByCodes(
+    const storedRows = await findStoredProducts(
       tx,
       rows.flatMap(({values}) => values.code ?? []),
     );

@@ -1,4 +1,8 @@
-import {BRAND_SPEC_KEY, productWireSchema} from '@voltagora/domain';
+import {
+  BRAND_SPEC_KEY,
+  MAX_SPEC_COUNT,
+  productWireSchema,
+} from '@voltagora/domain';
 import {sql} from 'drizzle-orm';
 import type {QueryExecutor} from '../../db/database';
 import {normalizeText} from '../spreadsheets/cellText';
@@ -121,4 +125,18 @@ export function mergeSpecs(
     }
   }
   return specs;
+}
+
+export function hasTooManySpecs(
+  columns: SpecColumns,
+  storedSpecs: Specs,
+  values: Partial<ProductValues>,
+): boolean {
+  const upperBound =
+    Object.keys(storedSpecs).length + Object.keys(values).length;
+  return (
+    upperBound > MAX_SPEC_COUNT &&
+    Object.keys(mergeSpecs(columns, storedSpecs, values)).length >
+      MAX_SPEC_COUNT
+  );
 }

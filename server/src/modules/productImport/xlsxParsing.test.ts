@@ -132,6 +132,21 @@ it('reads the only sheet with a header, and otherwise needs its name', async () 
   expect(februaryRow!.values.priceCents).toBe(200);
 });
 
+it.each([
+  ['rows', Array.from({length: 260_000}, (_, index) => `A${index + 1}`)],
+  ['cells', ['XFD1048576']],
+])(
+  'refuses a sheet with too many %s before reading it',
+  async (unit, addresses) => {
+    const xml = addresses
+      .map(address => `<c r="${address}"><v>1</v></c>`)
+      .join('');
+    await expect(
+      parseWorkbook(zipSync({[SHEET_PATH]: strToU8(xml)}, {level: 0})),
+    ).rejects.toThrow(unit);
+  },
+);
+
 it('refuses a truncated workbook', async () => {
   const workbook = await writeExcelFile([['code', 'price']]).toBuffer();
   await expect(parseWorkbook(workbook.subarray(0, 500))).rejects.toThrow(

@@ -7,6 +7,7 @@ import {isEmptyCell, type Cell} from './sheet';
 import type {Column, Header} from './tableFormat';
 
 const MAX_ERRORS_PER_ROW = 5;
+const MAX_CACHED_VALUE_COUNT = 2000;
 // #N/A, #REF!, #DIV/0!, #NAME? and their translations, or the #### of a narrow column.
 const FORMULA_ERROR_PATTERN = /^#(N\/A|Δ\/Υ|[\p{Lu}/0.]{3,12}[!?]|#{3,})$/u;
 
@@ -60,39 +61,61 @@ function findCellCountError(
   };
 }
 
-export function parseRow(
-  layout: TableLayout,
-  cells: readonly Cell[],
-  row: number,
-): ParsedRow<Record<string, unknown>> {
-  const values: Record<string, unknown> = {};
-  const errors: RowIssue[] = [];
-  for (const column of layout.columns) {
-    const cell = cells[column.index] ?? '';
-    try {
-      const value = parseValue(column, cell, layout.decimalSeparator);
-      if (value !== undefined) {
-        values[column.field] = value;
+/** Categories, flags and specs repeat, so the first values of a column are parsed only once. */
+function createValueParser(
+  column: Column,
+  decimalSeparator: DecimalSeparator | null,
+): (cell: Cell) => unknown {
+  const valuesByCell = new Map<Cell, unknown>();
+  return cell => {
+    let value = valuesByCell.get(cell);
+    if (value === undefined) {
+      value = parseValue(column, cell, decimalSeparator);
+      if (valuesByCell.size < MAX_CACHED_VALUE_COUNT) {
+        valuesByCell.set(cell, value);
       }
-    } catch (error) {
-      if (!(error instanceof InvalidCell)) {
-        throw error;
-      }
-      errors.push({
-        row,
-        column: column.header,
-        value: truncateValue(formatCell(cell)),
-        message: error.message,
-      });
     }
-  }
-  const cellCountError =
-    layout.isDelimited && findCellCountError(layout, cells);
-  return {
-    row,
-    values,
-    errors: cellCountError
-      ? [{row, ...cellCountError}]
-      : errors.slice(0, MAX_ERRORS_PER_ROW),
+    return value;
+  };
+}
+
+export function createRowParser(
+  layout: TableLayout,
+): (cells: readonly Cell[], row: number) => ParsedRow<unknown> {
+  const columns = layout.columns.map(column => ({
+    ...column,
+    parseCachedValue: createValueParser(column, layout.decimalSeparator),
+  }));
+  return (cells, row) => {
+    const values: Record<string, unknown> = {};
+    const errors: RowIssue[] = [];
+    for (const column of columns) {
+      const cell = cells[column.index] ?? '';
+      try {
+        const value = column.parseCachedValue(cell);
+        if (value !== undefined) {
+          values[column.field] = value;
+        }
+      } catch (error) {
+        if (!(error instanceof InvalidCell)) {
+          throw error;
+        }
+        errors.push({
+          row,
+          column: column.header,
+          value: truncateValue(formatCell(cell)),
+          message: error.message,
+        });
+      }
+    }
+    const cellCountError =
+      layout.isDelimited && findCellCountError(layout, cells);
+    return {
+      row,
+      values,
+      errors: cellCountError
+        ? [{row, ...cellCountError}]
+        : errors.slice(0, MAX_ERRORS_PER_ROW),
+    };
   };
 }

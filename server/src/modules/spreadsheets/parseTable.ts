@@ -4,7 +4,7 @@ import {createFileError, createLimitError} from './errors';
 import {MAX_HEADER_ROW_NUMBER} from './limits';
 import {inferDecimalSeparator, type DecimalSeparator} from './numbers';
 import {encodeBatch, type ParsedRow, type ParsedTable} from './parsedTable';
-import {parseRow, type TableLayout} from './parseRow';
+import {createRowParser, type TableLayout} from './parseRow';
 import {isEmptyCell, type Cell, type Sheet} from './sheet';
 import {isHeaderRow, parseHeader, type TableFormat} from './tableFormat';
 import {openXlsxSheet} from './xlsxSheet';
@@ -80,6 +80,7 @@ export async function parseTable(
     throw createMissingHeaderError(format);
   }
   const layout = scanLayout(format, sheet);
+  const parseRow = createRowParser(layout);
   const batches: ParsedTable<unknown>['batches'] = [];
   const pendingRows: ParsedRow<unknown>[] = [];
   sheet.visitRows((cells, rowNumber) => {
@@ -87,7 +88,7 @@ export async function parseTable(
       if (pendingRows.length === BATCH_ROW_COUNT) {
         batches.push(encodeBatch(pendingRows.splice(0)));
       }
-      pendingRows.push(parseRow(layout, cells, rowNumber));
+      pendingRows.push(parseRow(cells, rowNumber));
     }
   });
   return {

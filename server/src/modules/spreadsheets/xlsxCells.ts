@@ -11,7 +11,7 @@ const BUILT_IN_FORMAT_CODES = [
   ['10', '0.00%'],
 ] as const;
 
-type NumberFormatter = Intl.NumberFormat | undefined;
+export type NumberFormatter = Intl.NumberFormat | undefined;
 
 function readAttribute(tag: string, name: string): string | undefined {
   return new RegExp(`\\s${name}="([^"]*)"`).exec(tag)?.[1];
@@ -48,29 +48,20 @@ export function listNumberFormatters(stylesXml: string): NumberFormatter[] {
 }
 
 export function convertCellsToText(
-  sheetXml: Buffer<ArrayBuffer>,
+  sheetXml: string,
   formatters: readonly NumberFormatter[],
-): Buffer<ArrayBuffer> {
-  if (
-    !sheetXml.includes('t="e"') &&
-    !sheetXml.includes('</f>') &&
-    !formatters.some(Boolean)
-  ) {
-    return sheetXml;
-  }
-  // latin1 maps each byte to one character and back, so the UTF-8 text is untouched.
-  const text = sheetXml
-    .toString('latin1')
+): string {
+  const xml = sheetXml
     .replace(ERROR_CELL_PATTERN, '$1"str"')
-    .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>#CALC!</v></c>')
-    .replace(
-      STYLED_NUMBER_PATTERN,
-      (cell, address: string, styleIndex: string, value: string) => {
-        const shownText = formatters[Number(styleIndex)]?.format(Number(value));
-        return shownText
-          ? `<c ${address} t="str"><v>${shownText}</v></c>`
-          : cell;
-      },
-    );
-  return Buffer.from(text, 'latin1');
+    .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>#CALC!</v></c>');
+  if (!formatters.some(Boolean)) {
+    return xml;
+  }
+  return xml.replace(
+    STYLED_NUMBER_PATTERN,
+    (cell, address: string, styleIndex: string, value: string) => {
+      const shownText = formatters[Number(styleIndex)]?.format(Number(value));
+      return shownText ? `<c ${address} t="str"><v>${shownText}</v></c>` : cell;
+    },
+  );
 }
