@@ -95,6 +95,21 @@ describe('ranking', () => {
     expect((await searchShop('4417')).ids).toEqual(['headset', 'grinder']);
   });
 
+  it.each([
+    ['usb stick', ['USB Flash Drive', 'USB Flight Stick']],
+    ['slate', ['Slate 16 Wi-Fi Tablet, Silver', 'Slate Service Fee']],
+  ])(
+    'lists what %j means before what only shares its words',
+    async (text, names) => {
+      const {repository} = await createSyncedRepository({
+        products: names
+          .map((name, index) => buildProduct(name, {name, code: String(index)}))
+          .reverse(),
+      });
+      expect((await runSearch(repository, text)).ids).toEqual(names);
+    },
+  );
+
   it('ranks partial matches when no product has every word', async () => {
     expect(await searchShop('norvik tablet waterproof')).toMatchObject({
       ids: ['tablet', 'laptop'],

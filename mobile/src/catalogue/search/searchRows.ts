@@ -5,6 +5,7 @@ import type {SearchContext} from './searchContext';
 import type {WordMatches} from './termMatcher';
 import {isAlphabetic} from './tokenizer';
 import {allowsTypo} from './typos';
+import {rewordQuery} from './wordForms';
 import {matchWordLoosely, matchWordStrictly} from './wordMatcher';
 
 /** Above any boosted score. */
@@ -119,12 +120,11 @@ async function loosenMatches(
   return wordMatches;
 }
 
-/** Returns the rows that match `text`, best first, after any exact code or barcode match. */
-export async function searchRows(
+async function rankMatches(
   context: SearchContext,
   text: string,
+  codeRowIds: number[],
 ): Promise<RankedRows> {
-  const codeRowIds = await context.database.findRowsByCode(text);
   const words = parseQuery(text);
   let wordMatches: WordMatches[] = [];
   for (const word of words) {
@@ -161,4 +161,28 @@ export async function searchRows(
       : rowIds,
     isPartialMatch: false,
   };
+}
+
+/** Returns the rows that match `text`, best first, after any exact code or barcode match. */
+export async function searchRows(
+  context: SearchContext,
+  text: string,
+): Promise<RankedRows> {
+  const codeRowIds = await context.database.findRowsByCode(text);
+  const literal = await rankMatches(context, text, codeRowIds);
+  const rewordedText = rewordQuery(text);
+  // A long query is usually a product's own name, which must stay first.
+  if (
+    rewordedText === text ||
+    parseQuery(text).length >= LONG_QUERY_WORD_COUNT
+  ) {
+    return literal;
+  }
+  const reworded = await rankMatches(context, rewordedText, codeRowIds);
+  const rowIds = [reworded, literal].flatMap(ranked =>
+    ranked.isPartialMatch ? [] : ranked.rowIds,
+  );
+  return rowIds.length > 0
+    ? {rowIds: [...new Set(rowIds)], isPartialMatch: false}
+    : literal;
 }

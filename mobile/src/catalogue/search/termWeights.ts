@@ -36,6 +36,14 @@ export const COMPLEMENT_MARKERS: ReadonlySet<string> = new Set([
   'με',
 ]);
 
+/** A name that ends with one of these describes another product: `laptop` in `Laptop Repair`. */
+const SERVICE_NOUNS: ReadonlySet<string | undefined> = new Set([
+  'fee',
+  'plan',
+  'repair',
+  'installation',
+]);
+
 interface Word {
   role: 'noun' | 'number' | 'unit' | 'model' | 'marker' | 'separator';
   /** The whole word, and then its segments. */
@@ -111,7 +119,9 @@ export class NameAnalyzer {
   visitTerms(name: string, visitTerms: TermVisitor): void {
     const chunks = name.split(' ');
     const bonus = Math.max(0, MAX_BREVITY_BONUS - chunks.length);
-    let weight = NAME_WEIGHT;
+    let weight = SERVICE_NOUNS.has(chunks.at(-1)?.toLowerCase())
+      ? COMPLEMENT_WEIGHT
+      : NAME_WEIGHT;
     let previousWord = SEPARATOR;
     let head: Word | null = null;
     // The final comma ends the last phrase.

@@ -26,6 +26,23 @@ const SYNONYMS = new Map(
   }),
 );
 
+/** Phrases that shoppers type, with the wording that manufacturers use for the same product. */
+const PHRASE_SYNONYMS: readonly [RegExp, string][] = [
+  [/\b((usb|memory) +(stick|key)|(thumb|pen) *drive)s?\b/i, 'flash drive'],
+  [/\bflat[ -]*(screen|panel) +(?=tv|television|monitor)/i, ''],
+  [/\bps(\d)\b/i, 'playstation $1'],
+  [/\bvideo +cameras?\b/i, 'camcorder'],
+  [/\bwashing +machines?\b/i, 'washer'],
+];
+
+/** Returns `text` in the manufacturers' wording; unchanged when it has no known phrase. */
+export function rewordQuery(text: string): string {
+  return PHRASE_SYNONYMS.reduce(
+    (result, [pattern, wording]) => result.replace(pattern, wording),
+    text,
+  );
+}
+
 function pluralizeTerm(term: string): string {
   if (/[^aeiou]y$/.test(term)) {
     return `${term.slice(0, -1)}ies`;
