@@ -43,6 +43,8 @@ function updateRegistration(): AppThunk<Promise<void>> {
     ) {
       return;
     }
+    // If the response is lost, the server can hold either registration.
+    dispatch(registrationInvalidated());
     await dispatch(
       deviceApi.endpoints.registerDevice.initiate(registration, UNTRACKED),
     ).unwrap();

@@ -49,7 +49,7 @@ export function MessageCard({
         <IconTile {...APPEARANCES[message.type]} size={44} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{message.title}</AppText>
-          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+          <AppText variant="detail" color="textSecondary">
             {message.body}
           </AppText>
           <View style={styles.footer}>
