@@ -13,6 +13,9 @@ const SIZE_SEQUENCES: Record<ImageSize, readonly ImageSize[]> = {
   detail: ['detail', 'list'],
 };
 
+/** A style that keeps a wide product off the edges of a narrow frame. */
+export const IMAGE_INSET = {borderWidth: 6, borderColor: 'transparent'};
+
 interface ProductImageProps {
   url: string | null | undefined;
   size?: ImageSize;

@@ -10,13 +10,16 @@ import {
   type OfferViewProps,
 } from '../../../components/offer/offerText';
 import {OfferTimeLeft} from '../../../components/offer/OfferTimeLeft';
-import {ProductImage} from '../../../components/product/ProductImage';
+import {
+  IMAGE_INSET,
+  ProductImage,
+} from '../../../components/product/ProductImage';
 import {splitProductName} from '../../../components/product/productText';
 import {Touchable} from '../../../components/Touchable';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {RADII} from '../../../theme';
 
-export const OFFER_BANNER_HEIGHT = 160;
+export const OFFER_BANNER_HEIGHT = 162;
 
 export function OfferBanner(props: OfferViewProps): ReactNode {
   const {offer, product, nowMs} = props;
@@ -54,7 +57,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     padding: 16,
+    // Leaves room for the dots of the Pager.
+    paddingBottom: 22,
   },
   text: {flex: 1, gap: 4},
-  image: {width: '38%', maxWidth: 220, height: 124, borderRadius: RADII.card},
+  image: {
+    width: '38%',
+    maxWidth: 220,
+    height: 124,
+    borderRadius: RADII.card,
+    ...IMAGE_INSET,
+  },
 });

@@ -15,7 +15,10 @@ import {
   DiscountBadge,
   getAvailabilityBadge,
 } from '../../../components/product/ProductBadges';
-import {ProductImage} from '../../../components/product/ProductImage';
+import {
+  IMAGE_INSET,
+  ProductImage,
+} from '../../../components/product/ProductImage';
 import {Touchable} from '../../../components/Touchable';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: 10,
   },
-  image: {width: '34%', maxWidth: 140, height: 112},
+  image: {width: '34%', maxWidth: 140, height: 112, ...IMAGE_INSET},
   text: {flex: 1, gap: 2},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: 2},
 });
