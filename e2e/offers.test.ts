@@ -151,3 +151,44 @@ test('an offer ends on time on screens that are open offline', async ({
   await expect(app.getByText('No offers right now')).toBeVisible();
   await app.saveScreenshots('offers-empty');
 });
+
+test('a list of 3,000 offers renders only the rows near the scroll position', async ({
+  openApp,
+}) => {
+  const ids = Array.from({length: 3000}, (_value, index) => `bulk${index}`);
+  const app = await openApp({
+    beforeLaunch: page =>
+      page.route('**/catalogue', async route => {
+        const json = await (await route.fetch()).json();
+        const [product] = json.products;
+        const [offer] = json.webOffers;
+        json.products = ids.map(id => ({
+          ...product,
+          id,
+          code: id,
+          barcodes: [],
+          specs: {},
+          price: 20,
+        }));
+        json.webOffers = ids.map(id => ({
+          ...offer,
+          id,
+          productId: id,
+          title: id,
+          offerPrice: 10,
+        }));
+        await route.fulfill({json});
+      }),
+  });
+  await expect(app.getByText('3,000 new offers')).toBeVisible();
+  await app.pressButton('See all Offers');
+  await expect(getChip(app, 'All')).toBeVisible();
+  await getProductButtons(app).first().hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 1_000_000);
+    expect(
+      await app.getByRole('button', {name: /^bulk2999: /}).isVisible(),
+    ).toBe(true);
+  }).toPass();
+  expect(await getProductButtons(app).count()).toBeLessThan(40);
+});

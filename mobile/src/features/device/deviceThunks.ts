@@ -14,6 +14,7 @@ import {
   deviceRegistered,
   deviceTokenRejected,
   deviceTokenReplaced,
+  registrationInvalidated,
   selectIsDeviceTokenStale,
   selectRegistration,
   type DeviceRegistration,

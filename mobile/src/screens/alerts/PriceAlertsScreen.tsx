@@ -1,5 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {useEffect, type ReactNode} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
@@ -7,7 +6,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {selectExpiredAccount} from '../../features/account/accountSlice';
 import {selectAlerts} from '../../features/alerts/alertsSelectors';
-import {clearAlerts, refreshAlerts} from '../../features/alerts/alertsThunks';
+import {refreshAlerts} from '../../features/alerts/alertsThunks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {AlertList} from './components/AlertList';
@@ -35,7 +34,6 @@ function EmptyAlerts(): ReactNode {
 export function PriceAlertsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const alerts = useAppSelector(selectAlerts);
-  const [isConfirming, setIsConfirming] = useState(false);
   useEffect(() => {
     void dispatch(refreshAlerts());
   }, [dispatch]);
@@ -44,21 +42,7 @@ export function PriceAlertsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Price Alerts" />
       <OfflineBanner />
-      {alerts.length > 0 ? (
-        <AlertList alerts={alerts} onClearPress={() => setIsConfirming(true)} />
-      ) : (
-        <EmptyAlerts />
-      )}
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        icon="bell-remove-outline"
-        title="Clear all price alerts?"
-        message="We’ll stop telling you when these prices drop."
-        confirmLabel="Clear alerts"
-        onConfirm={() => dispatch(clearAlerts())}
-        onClose={() => setIsConfirming(false)}
-      />
+      {alerts.length > 0 ? <AlertList alerts={alerts} /> : <EmptyAlerts />}
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ import {useAppDispatch} from '../../../hooks/useAppStore';
 import {usePriceHistory} from '../../../hooks/usePriceHistory';
 import type {Tone} from '../../../theme';
 
+export const ALERT_CARD_HEIGHT = 136;
+
 function getChangeBadge(
   baselineCents: number,
   currentCents: number | undefined,

@@ -1,13 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
 import {MAX_ALERT_COUNT} from '@voltagora/domain';
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {LiveText} from '../../../components/AppText';
+import {ClearAllRow} from '../../../components/ClearAllRow';
 import {DeliveryBanner} from '../../../components/DeliveryBanner';
 import {ErrorState} from '../../../components/EmptyState';
 import {gridStyles} from '../../../components/gridStyles';
-import {ListSkeleton} from '../../../components/Skeleton';
-import {TextButton} from '../../../components/TextButton';
+import {ListSkeleton, SkeletonBlock} from '../../../components/Skeleton';
 import type {SavedAlert} from '../../../features/alerts/alertEdits';
 import {refreshAlerts} from '../../../features/alerts/alertsThunks';
 import {syncCatalogueNow} from '../../../features/lifecycle/syncThunks';
@@ -15,73 +14,66 @@ import {useAppDispatch} from '../../../hooks/useAppStore';
 import {useWideColumnCount} from '../../../hooks/useColumnCount';
 import {useProductRefresh, useProducts} from '../../../hooks/useProducts';
 import {useRefreshControl} from '../../../hooks/useRefreshControl';
-import {BLOCK_GAP} from '../../../theme';
-import {AlertCard} from './AlertCard';
+import {BLOCK_GAP, RADII} from '../../../theme';
+import {ALERT_CARD_HEIGHT, AlertCard} from './AlertCard';
 
-interface AlertListProps {
-  alerts: readonly SavedAlert[];
-  onClearPress(): void;
+// Sign-in keeps every guest alert, so an account can pass the limit.
+function formatAlertCount(alertCount: number): string {
+  return alertCount > MAX_ALERT_COUNT
+    ? `${alertCount} alerts`
+    : `${alertCount} of ${MAX_ALERT_COUNT} alerts`;
 }
 
-export function AlertList({alerts, onClearPress}: AlertListProps): ReactNode {
+export function AlertList({
+  alerts,
+}: {
+  alerts: readonly SavedAlert[];
+}): ReactNode {
   const dispatch = useAppDispatch();
   const columnCount = useWideColumnCount();
   const productIds = alerts.map(alert => alert.productId);
-  const {data: productsById, hasFailed, retryRead} = useProducts(productIds);
+  const {
+    data: productsById,
+    isLoading,
+    hasFailed,
+    retryRead,
+  } = useProducts(productIds);
+  const isRefreshing = useProductRefresh(productIds);
   const refreshControl = useRefreshControl(() =>
     Promise.all([dispatch(refreshAlerts()), dispatch(syncCatalogueNow())]),
   );
-  useProductRefresh(productIds);
+
+  function renderAlert({item: alert}: {item: SavedAlert}): ReactElement {
+    const product = productsById?.get(alert.productId);
+    return (
+      <View style={gridStyles.cell}>
+        {!product && (isLoading || isRefreshing) ? (
+          <SkeletonBlock height={ALERT_CARD_HEIGHT} borderRadius={RADII.card} />
+        ) : (
+          <AlertCard alert={alert} product={product} />
+        )}
+      </View>
+    );
+  }
 
   if (!productsById) {
     return hasFailed ? <ErrorState onRetry={retryRead} /> : <ListSkeleton />;
   }
-  // Sign-in keeps every guest alert, so an account can pass the limit.
-  const countLabel =
-    alerts.length > MAX_ALERT_COUNT
-      ? `${alerts.length} alerts`
-      : `${alerts.length} of ${MAX_ALERT_COUNT} alerts`;
   return (
-    <FlashList
-      data={alerts}
-      keyExtractor={alert => alert.productId}
-      renderItem={({item: alert}) => (
-        <View style={gridStyles.cell}>
-          <AlertCard
-            alert={alert}
-            product={productsById.get(alert.productId)}
-          />
-        </View>
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <DeliveryBanner />
-          <View style={styles.summary}>
-            <LiveText variant="detail" color="textSecondary">
-              {countLabel}
-            </LiveText>
-            <TextButton
-              label="Clear all"
-              color="dangerText"
-              onPress={onClearPress}
-            />
-          </View>
-        </View>
-      }
-      numColumns={columnCount}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={gridStyles.content}
-    />
+    <>
+      <ClearAllRow target="alerts" summary={formatAlertCount(alerts.length)} />
+      <FlashList
+        data={alerts}
+        keyExtractor={alert => alert.productId}
+        renderItem={renderAlert}
+        ListHeaderComponent={<DeliveryBanner style={styles.banner} />}
+        numColumns={columnCount}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={gridStyles.content}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {paddingHorizontal: BLOCK_GAP / 2},
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});
+const styles = StyleSheet.create({banner: {margin: BLOCK_GAP / 2}});
