@@ -1,10 +1,5 @@
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
-import type {Readable} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import {SMTPServer} from 'smtp-server';
-import {LOOPBACK_HOST} from './ApiProxy';
+import {startSmtpReceiver, type SmtpReceiver} from './startSmtpReceiver';
 
 export interface InboxMessage {
   to: string;
@@ -14,15 +9,13 @@ export interface InboxMessage {
   receivedAt: string;
 }
 
-export interface MailInbox {
-  smtpUrl: string;
+export interface MailInbox extends SmtpReceiver {
   /** Oldest first. */
   messages: InboxMessage[];
-  close(): Promise<void>;
 }
 
-async function parseMessage(stream: Readable): Promise<InboxMessage> {
-  const mail = await PostalMime.parse(await buffer(stream));
+export async function parseMessage(source: Buffer): Promise<InboxMessage> {
+  const mail = await PostalMime.parse(source);
   return {
     to: mail.to?.[0]?.address ?? '',
     subject: mail.subject ?? '',
@@ -32,27 +25,11 @@ async function parseMessage(stream: Readable): Promise<InboxMessage> {
   };
 }
 
-/** Starts an SMTP server on loopback that keeps messages in memory and delivers none. */
+/** Starts an SMTP server that keeps its messages in memory. */
 export async function startMailInbox(): Promise<MailInbox> {
   const messages: InboxMessage[] = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData(stream, _session, callback) {
-      parseMessage(stream).then(message => {
-        messages.push(message);
-        callback();
-      }, callback);
-    },
-  });
-  const listener = smtpServer.listen(0, LOOPBACK_HOST);
-  await once(listener, 'listening');
-
-  const {port} = listener.address() as AddressInfo;
-  return {
-    smtpUrl: `smtp://${LOOPBACK_HOST}:${port}`,
-    messages,
-    close: () => new Promise(resolve => smtpServer.close(resolve)),
-  };
+  const receiver = await startSmtpReceiver(async source =>
+    messages.push(await parseMessage(source)),
+  );
+  return {...receiver, messages};
 }
