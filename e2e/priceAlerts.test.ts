@@ -117,7 +117,11 @@ test('a queued message is shown once by a background fetch, and opens its subjec
   await waitForPushRegistration(app, () =>
     app.pressButton('Turn on notifications'),
   );
+  await app.page.route('**/price-history', route => route.abort(), {times: 1});
   const product = await setAlert(app, priced20);
+  await app.saveScreenshots('price-history-failed');
+  await app.pressButton('Reload price history');
+  await expect(app.getByRole('img', {name: /^Price chart/})).toBeVisible();
   await expect.poll(() => listGuestAlerts(app)).toHaveLength(1);
 
   // On mobile data, the catalogue does not sync by itself.

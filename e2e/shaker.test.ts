@@ -1,6 +1,6 @@
 import {KNOWN_PRODUCTS} from '../dev/seed/knownProducts';
 import {getProductButtons, waitForCatalogue} from './support/browsing';
-import {auditScreen, prepareBasket} from './support/customer';
+import {auditScreen, openMoreRow, prepareBasket} from './support/customer';
 import {
   expect,
   test,
@@ -62,7 +62,7 @@ test('acceptance check 8: three shakes show three distinct offers', async ({
   expect(new Set(titles.slice(3)).size).toBe(3);
 });
 
-test('a shake is ignored during checkout and at 2.5 g, and the sensor stops in the background', async ({
+test('a shake is ignored at 2.5 g, during checkout, in the background, over a dialog and when turned off', async ({
   openApp,
   shop,
 }) => {
@@ -94,4 +94,15 @@ test('a shake is ignored during checkout and at 2.5 g, and the sensor stops in t
     'aria-selected',
     'true',
   );
+
+  await openMoreRow(app, 'Settings');
+  await app.pressButton(/^Sign out/);
+  await expect(app.getByRole('dialog')).toBeVisible();
+  await shakeAfterDebounce(app);
+  await app.pressButton('Cancel');
+  await app.getByRole('switch', {name: /^Shake for offers/}).click();
+  await expect.poll(() => app.device.isAccelerometerOn()).toBe(false);
+  await app.pressButton('Back');
+  await app.pressButton(/^Shaker/);
+  await expect(getShakerHeading(app)).toBeVisible();
 });
