@@ -1,4 +1,11 @@
-import {useEffect, type ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -16,12 +23,32 @@ interface OverlayProps {
 
 let visibleOverlayCount = 0;
 
-/** A screen that opened now would appear beneath that overlay. */
 export function hasVisibleOverlay(): boolean {
   return visibleOverlayCount > 0;
 }
 
-/** A modal layer over a scrim. A press on the scrim or Android's back button calls `onClose`. */
+// Unlike `useIsFocused`, this also works outside the navigator, where it returns true.
+function useIsHostFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  return useSyncExternalStore(
+    useCallback(
+      listener => {
+        const unsubscribeCallbacks = (['focus', 'blur'] as const).map(event =>
+          navigation?.addListener(event, listener),
+        );
+        return () =>
+          unsubscribeCallbacks.forEach(unsubscribe => unsubscribe?.());
+      },
+      [navigation],
+    ),
+    () => navigation?.isFocused() ?? true,
+  );
+}
+
+/**
+ * A modal layer over a scrim. A press on the scrim or Android's back button calls `onClose`.
+ * It is hidden while a deep link or a forced Sign In covers its screen.
+ */
 export function Overlay({
   isVisible,
   title,
@@ -32,15 +59,16 @@ export function Overlay({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isShown = useIsHostFocused() && isVisible;
   useEffect(() => {
-    visibleOverlayCount += Number(isVisible);
+    visibleOverlayCount += Number(isShown);
     return () => {
-      visibleOverlayCount -= Number(isVisible);
+      visibleOverlayCount -= Number(isShown);
     };
-  }, [isVisible]);
+  }, [isShown]);
   // Unmounting closes at once. iOS cannot present another modal or screen during a closing animation.
   return (
-    isVisible && (
+    isShown && (
       <Modal
         transparent
         statusBarTranslucent
