@@ -37,7 +37,7 @@ test('acceptance check 12: Track shipment opens the courier’s page with the tr
   await app.device.updateState({canOpenUrls: false});
   await app.pressButton('Track shipment');
   await expect(
-    app.getByText('Ask Iris Express about parcel 7204519836'),
+    app.getByText('https://track.iris-express.example/7204519836'),
   ).toBeVisible();
 });
 
