@@ -5,7 +5,6 @@ import {
 import {registerRequestSchema} from '@voltagora/domain';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
 import {DiscardDialog} from '../../components/form/DiscardDialog';
 import {FormField} from '../../components/form/FormField';
 import {
@@ -53,13 +52,9 @@ export function RegisterScreen({
     <AuthLayout
       title="Create account"
       nextScreen={nextScreen}
-      footer={
-        <Button
-          label="Create account"
-          isBusy={isSubmitting}
-          onPress={submitForm}
-        />
-      }>
+      submitLabel="Create account"
+      isSubmitting={isSubmitting}
+      onSubmit={submitForm}>
       <HeadlinePanel
         icon="account-plus-outline"
         title="Join Voltagora"

@@ -1,7 +1,6 @@
 import {loginRequestSchema} from '@voltagora/domain';
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
 import {FormField} from '../../components/form/FormField';
 import {useFormSubmit} from '../../components/form/useFormSubmit';
 import {useValidatedForm} from '../../components/form/useValidatedForm';
@@ -68,13 +67,9 @@ export function SignInScreen({
     <AuthLayout
       title="Sign in"
       nextScreen={nextScreen}
-      footer={
-        <Button
-          label="Sign in"
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }>
+      submitLabel="Sign in"
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}>
       <HeadlinePanel
         icon="lightning-bolt"
         {...getIntroduction(nextScreen === 'Checkout', expiredAccount !== null)}

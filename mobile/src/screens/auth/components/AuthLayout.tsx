@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
+import {Button} from '../../../components/Button';
 import {OfflineNote} from '../../../components/OfflineNote';
 import {Screen, ScreenScrollView} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -11,7 +12,9 @@ import {useRouteRemoval} from '../../../hooks/useRouteRemoval';
 interface AuthLayoutProps {
   title: string;
   nextScreen: 'Checkout' | undefined;
-  footer: ReactNode;
+  submitLabel: string;
+  isSubmitting: boolean;
+  onSubmit(): void;
   children: ReactNode;
 }
 
@@ -19,7 +22,9 @@ interface AuthLayoutProps {
 export function AuthLayout({
   title,
   nextScreen,
-  footer,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
   children,
 }: AuthLayoutProps): ReactNode {
   const navigation = useAppNavigation();
@@ -37,7 +42,10 @@ export function AuthLayout({
   }, [isComplete, navigation, nextScreen, removeRoutes]);
 
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={
+        <Button label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />
+      }>
       <ScreenHeader title={title} />
       <ScreenScrollView>
         <OfflineNote message="You’re offline. Connect to continue." />

@@ -3,7 +3,6 @@ import {
   type ResetConfirmation,
 } from '@voltagora/domain';
 import type {ReactNode} from 'react';
-import {Button} from '../../../components/Button';
 import {FormField} from '../../../components/form/FormField';
 import {useFormSubmit} from '../../../components/form/useFormSubmit';
 import {useValidatedForm} from '../../../components/form/useValidatedForm';
@@ -74,13 +73,9 @@ export function ResetCodeForm({
     <AuthLayout
       title="Reset password"
       nextScreen={nextScreen}
-      footer={
-        <Button
-          label="Save and sign in"
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }>
+      submitLabel="Save and sign in"
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}>
       <HeadlinePanel
         icon="email-fast-outline"
         title="Check your inbox"

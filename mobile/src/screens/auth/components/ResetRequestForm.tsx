@@ -1,6 +1,5 @@
 import {resetRequestSchema, type ResetRequest} from '@voltagora/domain';
 import type {ReactNode} from 'react';
-import {Button} from '../../../components/Button';
 import {FormField} from '../../../components/form/FormField';
 import {useFormSubmit} from '../../../components/form/useFormSubmit';
 import {useValidatedForm} from '../../../components/form/useValidatedForm';
@@ -33,13 +32,9 @@ export function ResetRequestForm({
     <AuthLayout
       title="Reset password"
       nextScreen={nextScreen}
-      footer={
-        <Button
-          label="Send code"
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }>
+      submitLabel="Send code"
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}>
       <HeadlinePanel
         icon="lock-reset"
         title="Locked out?"

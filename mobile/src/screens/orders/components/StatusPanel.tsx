@@ -9,7 +9,7 @@ import {ORDER_STATUS_APPEARANCES} from '../orderStatusAppearances';
 export function StatusPanel({order}: {order: Order}): ReactNode {
   const [openLink, fallbackSheet] = useLinkOpener();
   const {icon, headline, message} = ORDER_STATUS_APPEARANCES[order.status];
-  const {trackingNumber, trackingUrl, courierName} = order;
+  const {trackingNumber, trackingUrl} = order;
   const isTracked = trackingNumber !== null && order.status !== 'cancelled';
   return (
     <HeadlinePanel
