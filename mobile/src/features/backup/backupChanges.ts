@@ -1,4 +1,7 @@
-import type {BackupUpdate, Settings} from '@voltagora/domain';
+import {settingsSchema, type BackupUpdate, type Settings} from '@voltagora/domain';
+
+// The settings slice also holds redux-persist's own key.
+const SETTING_NAMES = settingsSchema.keyof().options;
 
 export const EMPTY_UPDATE: BackupUpdate = {
   settings: {},
@@ -16,9 +19,7 @@ export function diffSettings(
   baseline: Partial<Settings>,
 ): Partial<Settings> {
   return Object.fromEntries(
-    Object.entries(settings).filter(
-      ([key, value]) => value !== baseline[key as keyof Settings],
-    ),
+    SETTING_NAMES.filter(name => name in settings && settings[name] !== baseline[name]).map(name => [name, settings[name]]),
   );
 }
 

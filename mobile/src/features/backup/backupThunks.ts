@@ -42,12 +42,10 @@ export function fetchBackup(): AppThunk<Promise<Backup | null>> {
  */
 export function startBackup(): AppThunk {
   return (dispatch, getState) => {
-    const settings = {...selectSettings(getState()), backupEnabled: true};
+    const baseline = selectStoredBackup(getState()) ? DEFAULT_SETTINGS : {};
     dispatch(
       backupStarted({
-        settings: selectStoredBackup(getState())
-          ? diffSettings(settings, DEFAULT_SETTINGS)
-          : settings,
+        settings: diffSettings(selectSettings(getState()), baseline),
         addedFavourites: selectFavourites(getState()),
         removedProductIds: [],
       }),
