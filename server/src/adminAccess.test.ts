@@ -1,17 +1,12 @@
-import {afterAll, beforeAll, expect, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {listRoutes} from './modules/registry';
-import {registerCustomer, type TestCustomer} from './testing/customerFixtures';
-import {startTestServer, type TestServer} from './testing/testServer';
+import {registerCustomer} from './testing/customerFixtures';
+import {startServerForFile} from './testing/serverLifecycle';
 
 const adminRoutes = listRoutes().filter(({path}) => path.startsWith('/admin/'));
 
-let server: TestServer;
-let customer: TestCustomer;
-beforeAll(async () => {
-  server = await startTestServer();
-  customer = await registerCustomer(server);
-});
-afterAll(() => server.close());
+const server = await startServerForFile();
+const customer = await registerCustomer(server);
 
 it('serves every admin route under /admin', () => {
   expect(adminRoutes).not.toEqual([]);

@@ -3,19 +3,19 @@ import {tmpdir} from 'node:os';
 import {Client} from 'pg';
 import supertest from 'supertest';
 import {beforeEach, expect, it, onTestFinished} from 'vitest';
-import {startMailInbox, type MailInbox} from '../../dev/host/startMailInbox';
 import {registerCustomer} from './testing/customerFixtures';
 import {buildOrderRequest, placeTestOrder} from './testing/orderFixtures';
 import {startServerProcess, type ServerProcess} from './testing/serverProcess';
+import {startSmtpServer, type TestSmtpServer} from './testing/smtpServer';
 import {createTemporaryDatabase} from './testing/temporaryDatabase';
 import {TEST_ADMIN_API_KEY} from './testing/testServer';
 
-const POLL_OPTIONS = {timeout: 90_000, interval: 50};
+const POLL_OPTIONS = {timeout: 90_000, interval: 500};
 const HEADER = 'code,name,category,price';
 
 let databaseUrl: string;
 let client: Client;
-let inbox: MailInbox;
+let smtpServer: TestSmtpServer;
 let server: ServerProcess;
 let products;
 
@@ -24,7 +24,7 @@ function startServer() {
     [process.execPath, '--import', 'tsx', 'server/src/main.ts'],
     {
       DATABASE_URL: databaseUrl,
-      SMTP_URL: inbox.smtpUrl,
+      SMTP_URL: smtpServer.url,
       MEDIA_DIRECTORY: tmpdir(),
     },
   );
@@ -47,9 +47,9 @@ beforeEach(async () => {
   databaseUrl = database.url;
   client = new Client(databaseUrl);
   await client.connect();
-  inbox = await startMailInbox();
+  smtpServer = await startSmtpServer();
   onTestFinished(async () => {
-    await Promise.all([client.end(), inbox.close()]);
+    await client.end();
     await database.drop();
   });
   server = await startServer();
@@ -159,8 +159,8 @@ it('stores each of 500 retried orders once, whole and with its e-mail, across tw
       () =>
         acknowledgedOrders.filter(
           ({number, email}) =>
-            !inbox.messages.some(
-              ({to, subject}) => to === email && subject.includes(number),
+            !smtpServer.messages.some(
+              source => source.includes(email) && source.includes(number),
             ),
         ).length,
       POLL_OPTIONS,

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {HTTP_STATUS_BY_ERROR_CODE} from '@voltagora/domain';
 import fc from 'fast-check';
-import {afterAll, beforeAll, expect, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {listRoutes} from './modules/registry';
 import {createSampleRequest} from './testing/sampleRequests';
-import {startTestServer, type TestServer} from './testing/testServer';
+import {startServerForFile} from './testing/serverLifecycle';
 
 const PLACEHOLDER = '<value>';
 // Node answers 431 itself when the request line and headers exceed 16 KB.
@@ -54,11 +54,7 @@ const UNUSUAL_VALUES = [
 
 const routes = listRoutes();
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startServerForFile();
 
 function listPaths(value, path: string[] = []): string[][] {
   return Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(

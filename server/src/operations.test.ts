@@ -5,13 +5,13 @@ import {promisify} from 'node:util';
 import sharp from 'sharp';
 import supertest from 'supertest';
 import {expect, it, onTestFinished} from 'vitest';
-import {startMailInbox} from '../../dev/host/startMailInbox';
 import {registerCustomer} from './testing/customerFixtures';
 import {placeTestOrder} from './testing/orderFixtures';
 import {
   REPOSITORY_DIRECTORY,
   startServerProcess,
 } from './testing/serverProcess';
+import {startSmtpServer} from './testing/smtpServer';
 import {createTemporaryDatabase} from './testing/temporaryDatabase';
 import {TEST_ADMIN_API_KEY} from './testing/testServer';
 
@@ -59,12 +59,11 @@ it('follows docs/operations.md from an empty database to a delivered order on th
   const directory = await createOperatorDirectory();
   const database = await createTemporaryDatabase();
   onTestFinished(() => database.drop());
-  const inbox = await startMailInbox();
-  onTestFinished(() => inbox.close());
+  const smtpServer = await startSmtpServer();
   await runShell('npm run build', {cwd: REPOSITORY_DIRECTORY});
   const server = await startServerProcess(['npm', 'start'], {
     DATABASE_URL: database.url,
-    SMTP_URL: inbox.smtpUrl,
+    SMTP_URL: smtpServer.url,
     MEDIA_DIRECTORY: join(directory, 'media'),
   });
   const api = supertest(server.url);
@@ -125,6 +124,8 @@ it('follows docs/operations.md from an empty database to a delivered order on th
     webOffers: [{productId: laptop.id, offerPrice: 799}],
     newsletterIssues: [{title: 'Spring deals'}],
   });
-  await expect.poll(() => inbox.messages, {timeout: 60_000}).toHaveLength(3);
+  await expect
+    .poll(() => smtpServer.messages, {timeout: 60_000})
+    .toHaveLength(3);
   expect(await server.stop('SIGTERM')).toContain('server stopped');
 }, 300_000);

@@ -1,29 +1,24 @@
+import {Readable} from 'node:stream';
 import type {ServerContext} from '../context';
 import {writeCatalogue} from '../modules/catalogue/writeCatalogue';
-import {
-  PRODUCT_FORMAT,
-  type ProductValues,
-} from '../modules/productImport/columns';
+import {PRODUCT_FORMAT} from '../modules/productImport/columns';
 import {importProducts} from '../modules/productImport/service';
-import {
-  decodeBatch,
-  type ParsedTable,
-} from '../modules/spreadsheets/parsedTable';
-import {
-  parseTable,
-  type UploadedFile,
-} from '../modules/spreadsheets/parseTable';
+import {openTable, type UploadedFile} from '../modules/spreadsheets/openTable';
+import {decodeBatch} from '../modules/spreadsheets/parsedTable';
 
-function parseProductTable(
+async function parseProductTable(
   content: string | Uint8Array,
   options: Partial<UploadedFile> = {},
 ) {
-  return parseTable(PRODUCT_FORMAT, {
+  const {columns, visitBatches} = await openTable(PRODUCT_FORMAT, {
     bytes: Buffer.from(content),
     isWorkbook: false,
     charset: 'utf-8',
     ...options,
-  }) as Promise<ParsedTable<ProductValues>>;
+  });
+  const batches = [];
+  visitBatches(batch => batches.push(batch));
+  return {columns, batches};
 }
 
 export async function parseProductRows(
@@ -40,8 +35,10 @@ export async function importProductLines(
   context: ServerContext,
   ...lines: string[]
 ) {
-  const table = await parseProductTable(lines.join('\n'));
-  return writeCatalogue(context, write => importProducts(write, table, false));
+  const {columns, batches} = await parseProductTable(lines.join('\n'));
+  return writeCatalogue(context, write =>
+    importProducts(write, {...columns, batches: Readable.from(batches)}, false),
+  );
 }
 
 export async function clearCatalogue({pool}: ServerContext) {

@@ -1,18 +1,14 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import {registerCustomer} from '../../testing/customerFixtures';
 import {clearCatalogue, importProductLines} from '../../testing/importFixtures';
 import {placeTestOrder} from '../../testing/orderFixtures';
 import {saveProducts} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = await startServerForFile();
 beforeEach(() => clearCatalogue(server.context));
-afterAll(() => server.close());
 
 async function fetchCsv(resource: string, query = {}) {
   const response = await server.admin

@@ -1,20 +1,15 @@
 import Ajv from 'ajv/dist/2020';
-import {afterAll, beforeAll, expect, it} from 'vitest';
+import {expect, it} from 'vitest';
 import {registerCustomer} from '../../testing/customerFixtures';
 import {buildOrderRequest, placeTestOrder} from '../../testing/orderFixtures';
 import {saveProduct} from '../../testing/productFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 import {listRoutes} from '../registry';
 
 const ajv = new Ajv({validateFormats: false});
 
-let server: TestServer;
-let document;
-beforeAll(async () => {
-  server = await startTestServer();
-  document = (await server.api.get('/openapi.json').expect(200)).body;
-});
-afterAll(() => server.close());
+const server = await startServerForFile();
+const document = (await server.api.get('/openapi.json').expect(200)).body;
 
 function listSchemaErrors({content}, value) {
   const validateValue = ajv.compile(content['application/json'].schema);

@@ -1,6 +1,6 @@
 import {normalizeProductCode} from '@voltagora/domain';
 import {IssueList} from '../spreadsheets/IssueList';
-import type {ParsedTable} from '../spreadsheets/parsedTable';
+import type {RowBatch} from '../spreadsheets/parsedTable';
 import {PRODUCT_COLUMNS, type FixedValues, type ProductValues} from './columns';
 import type {SpecColumns} from './specColumns';
 
@@ -14,12 +14,14 @@ export interface PlannedProduct extends Partial<
   /** The first row that has the product's code. */
   row: number;
   id: string;
-  state: 'absent' | 'deleted' | 'live';
+  /** Also true for a deleted product. */
+  isStored: boolean;
   isRejected: boolean;
 }
 
 /** The outcome of each row, decided before any row is written. */
 export class ImportPlan {
+  readonly batches: {rows: RowBatch<ProductValues>; liveCodes: string[]}[] = [];
   readonly productsByCodeKey = new Map<string, PlannedProduct>();
   /** Linked products that are stored but not in the file. */
   readonly linkedIdsByCodeKey = new Map<string, string>();
@@ -30,14 +32,12 @@ export class ImportPlan {
   private readonly pathsByKey = new Map<string, string[]>();
 
   constructor(
-    readonly table: ParsedTable<ProductValues>,
+    private readonly headersByField: ReadonlyMap<string, string>,
     readonly specColumns: SpecColumns,
   ) {}
 
   getHeader(field: keyof FixedValues): string {
-    return (
-      this.table.headersByField.get(field) ?? PRODUCT_COLUMNS[field].headers[0]
-    );
+    return this.headersByField.get(field) ?? PRODUCT_COLUMNS[field].headers[0];
   }
 
   /** Returns one shared array for all equal paths. */

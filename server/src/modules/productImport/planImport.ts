@@ -42,7 +42,7 @@ function planProduct(
   const product: PlannedProduct = {
     row,
     id: stored?.id ?? generateId(),
-    state: live ? 'live' : stored ? 'deleted' : 'absent',
+    isStored: stored !== undefined,
     categoryPath: values.categoryPath && plan.internPath(values.categoryPath),
     barcodes,
     relatedCodes,
@@ -70,8 +70,8 @@ async function rejectConflictingRows(
   repeatedProducts: ReadonlySet<PlannedProduct>,
 ): Promise<void> {
   const firstDigests = new Map<PlannedProduct, string>();
-  for (const batch of repeatedProducts.size > 0 ? plan.table.batches : []) {
-    for (const {row, values, errors} of decodeBatch(batch)) {
+  for (const batch of repeatedProducts.size > 0 ? plan.batches : []) {
+    for (const {row, values, errors} of decodeBatch(batch.rows)) {
       const product = plan.findProduct(values.code);
       if (product && !product.isRejected && repeatedProducts.has(product)) {
         const digest = hash('sha256', JSON.stringify([values, errors]));
@@ -135,17 +135,23 @@ export async function planImport(
   table: ParsedTable<ProductValues>,
 ): Promise<ImportPlan> {
   const plan = new ImportPlan(
-    table,
+    table.headersByField,
     await matchSpecColumns(tx, table.headersByField),
   );
   const barcodeClaims = new BarcodeClaims(plan);
   const repeatedProducts = new Set<PlannedProduct>();
-  for (const batch of table.batches) {
+  for await (const batch of table.batches) {
     const rows = decodeBatch(batch);
     const storedRows = await findStoredProducts(
       tx,
       rows.flatMap(({values}) => values.code ?? []),
     );
+    plan.batches.push({
+      rows: batch,
+      liveCodes: [...storedRows]
+        .filter(([, {isDeleted}]) => !isDeleted)
+        .map(([codeKey]) => codeKey),
+    });
     const batchProducts: PlannedProduct[] = [];
     for (const row of rows) {
       row.errors.forEach(error => plan.errors.addIssue(error));

@@ -37,7 +37,7 @@ function resolveLinkedId(
 ): string | undefined {
   const target = plan.findProduct(code);
   // Rejecting this row too would let one invalid row reject every product connected to it.
-  if (target?.isRejected && target.state === 'absent') {
+  if (target?.isRejected && !target.isStored) {
     plan.warnings.addIssue({
       row: product.row,
       column: plan.getHeader(field),

@@ -1,7 +1,7 @@
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import {clearCatalogue} from '../../testing/importFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
 const FILE = `code,name,category,price,Supplier
 A,Cable,Audio > Cables,10.00,x
@@ -9,12 +9,8 @@ B,Speaker,Audio,100.00,x
 C,Television,TV,1000.00,x
 D,,Phones,5.00,x`;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = await startServerForFile();
 beforeEach(() => clearCatalogue(server.context));
-afterAll(() => server.close());
 
 function postFile(content, query = {}, contentType = 'text/csv') {
   return server.admin

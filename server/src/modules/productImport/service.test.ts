@@ -1,14 +1,11 @@
 import fc from 'fast-check';
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it} from 'vitest';
 import {clearCatalogue, importProductLines} from '../../testing/importFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
 const HEADER = 'code,name,category,price';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = await startServerForFile();
 beforeEach(async () => {
   await clearCatalogue(server.context);
   await importLines(
@@ -18,7 +15,6 @@ beforeEach(async () => {
     'C,Cable,PC,30,,BAR-C,,,,,',
   );
 });
-afterAll(() => server.close());
 
 function importLines(...lines: string[]) {
   return importProductLines(server.context, ...lines);

@@ -9,7 +9,7 @@ import {createFileError} from './errors';
 import {MAX_FILE_BYTES} from './limits';
 import type {ParsedTable} from './parsedTable';
 import {parseInWorker} from './parseInWorker';
-import type {UploadedFile} from './parseTable';
+import type {UploadedFile} from './openTable';
 import type {ImportReport} from './report';
 import type {ValuesByFormat} from './workerMain';
 
@@ -125,12 +125,14 @@ export function defineImportRoute<
     async handle({context, query, headers, rawBody}) {
       const file = describeUpload(rawBody, headers['content-type'], query);
       const isDryRun = query.dryRun ?? false;
-      return runExclusively(async () => {
-        const table = await parseInWorker(options.formatName, file);
-        return (isDryRun ? previewWrite : writeCatalogue)(context, write =>
-          options.importTable(write, table, isDryRun),
-        );
-      });
+      const runWrite = isDryRun ? previewWrite : writeCatalogue;
+      return runExclusively(() =>
+        parseInWorker(options.formatName, file, table =>
+          runWrite(context, write =>
+            options.importTable(write, table, isDryRun),
+          ),
+        ),
+      );
     },
   });
 }

@@ -10,11 +10,15 @@ export interface ParsedRow<Values> {
 /** UTF-8 JSON of `ParsedRow<Values>[]`. It stays off the heap and moves between threads without a copy. */
 export type RowBatch<Values> = Uint8Array<ArrayBuffer> & {valuesType?: Values};
 
-export interface ParsedTable<Values> {
+export interface TableColumns {
   /** The header of each recognised column as the file spells it, by field. */
   headersByField: Map<string, string>;
   unknownColumns: string[];
-  batches: RowBatch<Values>[];
+}
+
+export interface ParsedTable<Values> extends TableColumns {
+  /** Can be iterated once. Batches arrive while later rows are still being parsed. */
+  batches: AsyncIterable<RowBatch<Values>>;
 }
 
 export function encodeBatch<Values>(

@@ -2,8 +2,8 @@ import {parentPort, workerData} from 'node:worker_threads';
 import {ApiError} from '../../http/ApiError';
 import {PRODUCT_FORMAT, type ProductValues} from '../productImport/columns';
 import {STORE_FORMAT, type StoreValues} from '../storeImport/columns';
-import type {ParsedTable} from './parsedTable';
-import {parseTable, type UploadedFile} from './parseTable';
+import type {TableColumns} from './parsedTable';
+import {openTable, type UploadedFile} from './openTable';
 
 const FORMATS = {products: PRODUCT_FORMAT, stores: STORE_FORMAT};
 
@@ -17,28 +17,22 @@ export interface WorkerInput {
   file: UploadedFile;
 }
 
-export type WorkerOutput<Values> =
-  | {table: ParsedTable<Values>}
+/** The first message. After `columns`, each further message is one RowBatch. */
+export type WorkerOutput =
+  | {columns: TableColumns}
   | {refusal: Pick<ApiError, 'code' | 'message' | 'details'>};
-
-function postOutput(
-  output: WorkerOutput<unknown>,
-  transferList: ArrayBuffer[] = [],
-): void {
-  parentPort?.postMessage(output, transferList);
-}
 
 const {formatName, file}: WorkerInput = workerData;
 try {
-  const table = await parseTable(FORMATS[formatName], file);
-  postOutput(
-    {table},
-    table.batches.map(batch => batch.buffer),
-  );
+  const {columns, visitBatches} = await openTable(FORMATS[formatName], file);
+  parentPort?.postMessage({columns} satisfies WorkerOutput);
+  visitBatches(batch => parentPort?.postMessage(batch, [batch.buffer]));
 } catch (error) {
   if (!(error instanceof ApiError)) {
     throw error;
   }
   const {code, message, details} = error;
-  postOutput({refusal: {code, message, details}});
+  parentPort?.postMessage({
+    refusal: {code, message, details},
+  } satisfies WorkerOutput);
 }

@@ -1,6 +1,6 @@
-import {afterAll, beforeAll, beforeEach, expect, it} from 'vitest';
+import {beforeEach, expect, it} from 'vitest';
 import {clearCatalogue} from '../../testing/importFixtures';
-import {startTestServer, type TestServer} from '../../testing/testServer';
+import {startServerForFile} from '../../testing/serverLifecycle';
 
 const FILE = `Name;Address;City;Latitude;Longitude;Type;Hours
 Σύνταγμα;Ερμού 1;Αθήνα;37,975;23.735;;"Mon: 9-5; Sun: Closed"
@@ -9,12 +9,8 @@ Airport;Terminal 1;Spata;37.9;23.9;Pickup point;Night
 Airport;Terminal 1;Spata;37.9;23.9;Pickup point;Night
 Nowhere;Sea 1;Atlantis;91;0;;`;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = await startServerForFile();
 beforeEach(() => clearCatalogue(server.context));
-afterAll(() => server.close());
 
 async function postFile(content: string, query = {}) {
   const response = await server.admin

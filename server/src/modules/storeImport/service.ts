@@ -69,7 +69,10 @@ export async function importStores(
   write: CatalogueWrite,
   table: ParsedTable<StoreValues>,
 ): Promise<ImportReport> {
-  const rows = table.batches.flatMap(decodeBatch);
+  const rows: StoreRow[] = [];
+  for await (const batch of table.batches) {
+    rows.push(...decodeBatch(batch));
+  }
   const storesByRow = matchStores(
     rows,
     await listStores(write.tx, write.config.publicUrl),

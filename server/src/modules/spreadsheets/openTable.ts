@@ -3,7 +3,12 @@ import {openCsvSheet} from './csvSheet';
 import {createFileError, createLimitError} from './errors';
 import {MAX_HEADER_ROW_NUMBER} from './limits';
 import {inferDecimalSeparator, type DecimalSeparator} from './numbers';
-import {encodeBatch, type ParsedRow, type ParsedTable} from './parsedTable';
+import {
+  encodeBatch,
+  type ParsedRow,
+  type RowBatch,
+  type TableColumns,
+} from './parsedTable';
 import {createRowParser, type TableLayout} from './parseRow';
 import {isEmptyCell, type Cell, type Sheet} from './sheet';
 import {isHeaderRow, parseHeader, type TableFormat} from './tableFormat';
@@ -17,6 +22,13 @@ export interface UploadedFile {
   isWorkbook: boolean;
   charset: string;
   sheetName?: string;
+}
+
+type BatchVisitor = (batch: RowBatch<unknown>) => void;
+
+interface OpenedTable {
+  columns: TableColumns;
+  visitBatches(visit: BatchVisitor): void;
 }
 
 function createMissingHeaderError({keyFields}: TableFormat): Error {
@@ -64,11 +76,29 @@ function scanLayout(format: TableFormat, sheet: Sheet): TableLayout {
   return layout;
 }
 
-/** Takes seconds on a large file, so the server calls it through `parseInWorker`. */
-export async function parseTable(
+function parseBatches(
+  sheet: Sheet,
+  layout: TableLayout,
+  visit: BatchVisitor,
+): void {
+  const parseRow = createRowParser(layout);
+  const pendingRows: ParsedRow<unknown>[] = [];
+  sheet.visitRows((cells, rowNumber) => {
+    if (rowNumber > layout.headerRowNumber && !cells.every(isEmptyCell)) {
+      if (pendingRows.length === BATCH_ROW_COUNT) {
+        visit(encodeBatch(pendingRows.splice(0)));
+      }
+      pendingRows.push(parseRow(cells, rowNumber));
+    }
+  });
+  visit(encodeBatch(pendingRows));
+}
+
+/** Throws an ApiError to refuse the file. Blocks for seconds, so it runs in a worker thread. */
+export async function openTable(
   format: TableFormat,
   file: UploadedFile,
-): Promise<ParsedTable<unknown>> {
+): Promise<OpenedTable> {
   function isHeader(cells: readonly Cell[]): boolean {
     return isHeaderRow(format, cells);
   }
@@ -80,22 +110,13 @@ export async function parseTable(
     throw createMissingHeaderError(format);
   }
   const layout = scanLayout(format, sheet);
-  const parseRow = createRowParser(layout);
-  const batches: ParsedTable<unknown>['batches'] = [];
-  const pendingRows: ParsedRow<unknown>[] = [];
-  sheet.visitRows((cells, rowNumber) => {
-    if (rowNumber > layout.headerRowNumber && !cells.every(isEmptyCell)) {
-      if (pendingRows.length === BATCH_ROW_COUNT) {
-        batches.push(encodeBatch(pendingRows.splice(0)));
-      }
-      pendingRows.push(parseRow(cells, rowNumber));
-    }
-  });
   return {
-    headersByField: new Map(
-      layout.columns.map(({field, header}) => [field, header]),
-    ),
-    unknownColumns: layout.unknownColumns,
-    batches: [...batches, encodeBatch(pendingRows)],
+    columns: {
+      headersByField: new Map(
+        layout.columns.map(({field, header}) => [field, header]),
+      ),
+      unknownColumns: layout.unknownColumns,
+    },
+    visitBatches: visit => parseBatches(sheet, layout, visit),
   };
 }
