@@ -113,7 +113,7 @@ test('audits each admin change with its outcome, and no read', async () => {
   );
 });
 
-test('blocks only the address that sent incorrect admin keys, on every instance', async () => {
+test('blocks only the network that sent incorrect admin keys, on every instance', async () => {
   const options = {getRateLimitPoints: () => 2, config: {trustProxy: 1}};
   const first = await startServerForTest(options);
   const second = await startServerForTest({
@@ -130,10 +130,12 @@ test('blocks only the address that sent incorrect admin keys, on every instance'
     ).status;
   }
 
-  expect(await getStatus(first, '192.0.2.1', 'incorrect')).toBe(401);
-  expect(await getStatus(second, '192.0.2.1', 'incorrect')).toBe(401);
-  expect(await getStatus(first, '192.0.2.1', TEST_ADMIN_API_KEY)).toBe(429);
-  expect(await getStatus(first, '192.0.2.2', TEST_ADMIN_API_KEY)).toBe(200);
+  expect(await getStatus(first, '2001:db8::1', 'incorrect')).toBe(401);
+  expect(await getStatus(second, '2001:db8::2', 'incorrect')).toBe(401);
+  expect(await getStatus(first, '2001:db8::3', TEST_ADMIN_API_KEY)).toBe(429);
+  expect(await getStatus(first, '2001:db8:0:1::1', TEST_ADMIN_API_KEY)).toBe(
+    200,
+  );
 });
 
 test('logs route templates and error codes without request or query values', async () => {

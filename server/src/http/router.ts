@@ -1,11 +1,9 @@
 import {Router, type Request, type Response} from 'express';
 import type {z} from 'zod';
 import type {ServerContext} from '../context';
-import {
-  authenticateRequest,
-  getClientAddress,
-} from '../middleware/authentication';
+import {authenticateRequest} from '../middleware/authentication';
 import {runAudited} from '../modules/audit/service';
+import {getClientAddress} from './clientAddress';
 import {sendReply} from './replies';
 import {readJsonBody, readRawBody} from './requestBody';
 import {getSuccessStatus, type Route, type RouteRequest} from './route';

@@ -2,6 +2,7 @@ import {createHash, timingSafeEqual} from 'node:crypto';
 import type {Request} from 'express';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/ApiError';
+import {getClientAddress} from '../http/clientAddress';
 import type {RouteAuth} from '../http/route';
 import type {Customer} from '../modules/auth/accessToken';
 import {authenticateCustomer} from '../modules/auth/authenticateCustomer';
@@ -16,10 +17,6 @@ const FAILED_ADMIN_KEY_LIMIT: RateLimit = {
   points: 100,
   durationSeconds: 300,
 };
-
-export function getClientAddress(request: Request): string {
-  return request.ip ?? 'unknown';
-}
 
 function isSameSecret(received: string, expected: string): boolean {
   // Digests have the equal lengths that timingSafeEqual requires.
