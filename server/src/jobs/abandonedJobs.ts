@@ -1,6 +1,6 @@
 import {EventEmitter} from 'node:events';
 import {sql} from 'drizzle-orm';
-import type {WorkerEventMap, WorkerEvents} from 'graphile-worker';
+import type {WorkerEvents} from 'graphile-worker';
 import type {Logger} from 'pino';
 import type {Database} from '../db/database';
 import {ADVISORY_LOCK_KEYS} from '../db/locks';
@@ -10,27 +10,23 @@ const MIN_LOCK_AGE_SECONDS = 3;
 
 /** Makes a worker pool hold an advisory lock for as long as it listens for jobs. */
 export function createLivenessEvents(logger: Logger): WorkerEvents {
-  function callLockFunction(
-    name: string,
-    {client, workerPool}: WorkerEventMap['pool:listen:success'],
-  ): void {
-    client
-      .query(`select ${name}($1, hashtext($2))`, [
-        ADVISORY_LOCK_KEYS.jobWorker,
-        workerPool.id,
-      ])
-      .catch((error: unknown) => logger.warn({err: error}, `${name} failed`));
-  }
-
   const events: WorkerEvents = new EventEmitter();
-  // The client drains once the worker's own LISTEN has finished.
-  events.on('pool:listen:success', event =>
-    event.client.once('drain', () =>
-      callLockFunction('pg_advisory_lock', event),
+  // The client drains once the worker's own LISTEN or UNLISTEN has finished.
+  events.on('pool:listen:success', ({client, workerPool}) =>
+    client.once('drain', () =>
+      client
+        .query('select pg_advisory_lock($1, hashtext($2))', [
+          ADVISORY_LOCK_KEYS.jobWorker,
+          workerPool.id,
+        ])
+        .catch((error: unknown) =>
+          logger.warn({err: error}, 'job worker lock failed'),
+        ),
     ),
   );
-  events.on('pool:listen:release', event =>
-    callLockFunction('pg_advisory_unlock', event),
+  // Closing the session releases the lock.
+  events.on('pool:listen:release', ({client}) =>
+    client.removeAllListeners('drain').once('drain', () => client.end()),
   );
   return events;
 }
