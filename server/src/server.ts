@@ -77,6 +77,7 @@ export async function startServer(
       stopSocketDelivery(),
       stopJobWorker(),
     ]);
+    context.mailer.close?.();
     await context.pool.end();
   }
 

@@ -13,6 +13,8 @@ export interface MailMessage {
 export interface Mailer {
   /** Rejects unless the mail server accepted `message`. */
   sendMail(message: MailMessage): Promise<void>;
+  /** Closes the connections that the mailer keeps open between messages. */
+  close?(): void;
 }
 
 export function createSmtpMailer({
@@ -21,6 +23,8 @@ export function createSmtpMailer({
 }: Pick<ServerConfig, 'smtpUrl' | 'mailFrom'>): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // The greeting, TLS handshake and login take several times as long as one message.
+    pool: true,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -29,5 +33,6 @@ export function createSmtpMailer({
     async sendMail(message): Promise<void> {
       await transport.sendMail({...message, from: mailFrom});
     },
+    close: () => transport.close(),
   };
 }
