@@ -6,6 +6,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     importWorker: 'src/modules/spreadsheets/workerMain.ts',
+    documentWorker: 'src/modules/orders/document/renderDocument.ts',
   },
   outdir: 'dist',
   bundle: true,

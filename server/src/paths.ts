@@ -5,5 +5,9 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
 );
 
-// In src/ this file loads the TypeScript worker; in dist/ it is that worker's bundle.
+// In src/ each of these files loads a TypeScript worker; in dist/ it is that worker's bundle.
 export const IMPORT_WORKER_URL = new URL('./importWorker.js', import.meta.url);
+export const DOCUMENT_WORKER_URL = new URL(
+  './documentWorker.js',
+  import.meta.url,
+);

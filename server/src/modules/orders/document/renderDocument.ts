@@ -20,6 +20,12 @@ const DOCUMENT_TITLES: Record<DocumentType, string> = {
 };
 const SECTION_GAP = 26;
 
+export interface DocumentInput {
+  order: AdminOrder;
+  details: DocumentDetails;
+  timeZone: string;
+}
+
 function formatDate(instant: string, zone: string): string {
   return DateTime.fromISO(instant, {zone, locale: 'en'}).toFormat(
     'd MMMM yyyy',
@@ -45,11 +51,11 @@ function drawFooters(pdf: Pdf, description: string): void {
 }
 
 /** Returns the receipt or invoice of `order` as a PDF, with dates in `timeZone`. */
-export function renderOrderDocument(
-  order: AdminOrder,
-  {seller, vatRatePercent, issuedAt}: DocumentDetails,
-  timeZone: string,
-): Promise<Buffer> {
+export function renderOrderDocument({
+  order,
+  details: {seller, vatRatePercent, issuedAt},
+  timeZone,
+}: DocumentInput): Promise<Buffer> {
   const title = DOCUMENT_TITLES[order.documentType];
   const description = `${title} for order ${order.number}`;
   const pdf = createPdf(description, new Date(issuedAt));

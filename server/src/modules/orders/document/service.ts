@@ -3,7 +3,7 @@ import type {ServerContext} from '../../../context';
 import {ApiError} from '../../../http/ApiError';
 import {getRetailer} from '../../retailer/service';
 import {getOrderRecord, toAdminOrder, type OrderSelector} from '../queries';
-import {renderOrderDocument} from './renderDocument';
+import {renderInWorker} from './renderInWorker';
 
 export interface OrderDocument {
   fileName: string;
@@ -28,10 +28,10 @@ export async function getOrderDocument(
   const order = toAdminOrder(record);
   return {
     fileName: `${order.documentType}-${order.number}.pdf`,
-    content: await renderOrderDocument(
+    content: await renderInWorker({
       order,
-      {...documentDetails, seller},
-      config.retailerTimeZone,
-    ),
+      details: {...documentDetails, seller},
+      timeZone: config.retailerTimeZone,
+    }),
   };
 }
