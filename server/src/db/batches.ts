@@ -1,4 +1,4 @@
-import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {sql, type Placeholder, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 const BATCH_SIZE = 2000;
 
@@ -14,7 +14,7 @@ export function* splitIntoBatches<Item>(
 /** Like `inArray`, but binds `values` as one parameter, so their number is not limited. */
 export function isAnyOf(
   column: SQLWrapper,
-  values: readonly (string | number)[],
+  values: readonly (string | number)[] | Placeholder,
 ): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }

@@ -39,6 +39,13 @@ export function createPool(
   return pool;
 }
 
+const databasesByTransaction = new WeakMap<QueryExecutor, Database>();
+
+/** Returns the long-lived database that sends queries where `executor` does: to its connection, or to the pool. */
+export function getOwningDatabase(executor: QueryExecutor): Database {
+  return databasesByTransaction.get(executor) ?? executor;
+}
+
 export function createDatabase(pool: Pool): Database {
   const db = drizzle({client: pool, casing: CASING});
   const databasesByClient = new WeakMap<PoolClient, Database>();
@@ -53,7 +60,10 @@ export function createDatabase(pool: Pool): Database {
       const clientDatabase =
         databasesByClient.get(client) ?? drizzle({client, casing: CASING});
       databasesByClient.set(client, clientDatabase);
-      return await clientDatabase.transaction(runStatements, config);
+      return await clientDatabase.transaction(tx => {
+        databasesByTransaction.set(tx, clientDatabase);
+        return runStatements(tx);
+      }, config);
     } finally {
       client.release();
     }

@@ -1,8 +1,9 @@
 import type {RegisterRequest, User} from '@voltagora/domain';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {QueryExecutor, Transaction} from '../../db/database';
 import {generateId} from '../../db/ids';
+import {definePreparedQuery} from '../../db/preparedQuery';
 import {ApiError} from '../../http/ApiError';
 import {hashPassword} from '../auth/hashing';
 import {users, type UserRow} from './tables';
@@ -27,16 +28,21 @@ export async function getUser(
   return requireUser(row);
 }
 
+const getLockQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
+
 /** Serialises the writes to one account's credentials, basket, backup and new orders. */
 export async function lockUser(
   tx: Transaction,
   userId: string,
 ): Promise<UserRow> {
-  const [row] = await tx
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+  const [row] = await getLockQuery(tx).execute({userId});
   return requireUser(row);
 }
 

@@ -1,12 +1,11 @@
 import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
-import type {Database} from '../../db/database';
+import {definePreparedQuery} from '../../db/preparedQuery';
 import {ApiError} from '../../http/ApiError';
-import {memoizeByOwner} from '../../memoize';
 import {verifyAccessToken, type Customer} from './accessToken';
 import {sessions} from './tables';
 
-const getSessionQuery = memoizeByOwner((db: Database) =>
+const getSessionQuery = definePreparedQuery(db =>
   db
     .select({id: sessions.id})
     .from(sessions)

@@ -4,9 +4,10 @@ import {
   type Basket,
   type BasketLine,
 } from '@voltagora/domain';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {QueryExecutor, Transaction} from '../../db/database';
+import {createPlaceholders, definePreparedQuery} from '../../db/preparedQuery';
 import {ApiError} from '../../http/ApiError';
 import {lockUser} from '../account/users';
 import {basketMerges, baskets} from './tables';
@@ -19,14 +20,30 @@ interface BasketEdit {
 
 type CreateEdit = (lines: Basket['lines']) => BasketEdit;
 
+const getBasketQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(baskets)
+    .where(eq(baskets.userId, sql.placeholder('userId')))
+    .prepare('select_basket'),
+);
+
+const getUpsertQuery = definePreparedQuery(db =>
+  db
+    .insert(baskets)
+    .values(createPlaceholders(['userId', 'lines', 'updatedAt']))
+    .onConflictDoUpdate({
+      target: baskets.userId,
+      set: {lines: sql`excluded.lines`, updatedAt: sql`excluded.updated_at`},
+    })
+    .prepare('upsert_basket'),
+);
+
 export async function getBasket(
   executor: QueryExecutor,
   userId: string,
 ): Promise<Basket> {
-  const [row] = await executor
-    .select()
-    .from(baskets)
-    .where(eq(baskets.userId, userId));
+  const [row] = await getBasketQuery(executor).execute({userId});
   return {
     lines: row?.lines ?? [],
     updatedAt: (row?.updatedAt ?? new Date(0)).toISOString(),
@@ -69,10 +86,7 @@ export async function editLockedBasket(
   if (!edit.writtenLines?.length && lines.length === basket.lines.length) {
     return basket;
   }
-  await tx
-    .insert(baskets)
-    .values({userId, lines, updatedAt})
-    .onConflictDoUpdate({target: baskets.userId, set: {lines, updatedAt}});
+  await getUpsertQuery(tx).execute({userId, lines, updatedAt});
   return {...basket, lines, updatedAt: updatedAt.toISOString()};
 }
 

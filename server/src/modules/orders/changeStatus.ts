@@ -8,18 +8,14 @@ import {
 import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Database, Transaction} from '../../db/database';
-import {
-  ApiError,
-  createValidationError,
-  requireFound,
-} from '../../http/ApiError';
+import {ApiError, createValidationError} from '../../http/ApiError';
 import {enqueueJob} from '../../jobs/job';
 import {resolveCourier} from '../couriers/service';
 import {formatTrackingUrl} from '../couriers/trackingUrl';
 import {queueUserMessage} from '../notifications/queue';
 import {getRetailer} from '../retailer/service';
 import {sendOrderMailJob} from './orderMail';
-import {matchOrder, toOrder, type OrderSelector} from './queries';
+import {lockOrder, toOrder, type OrderSelector} from './queries';
 import {describeOrderStatus} from './statusMessages';
 import {orders, type OrderRow} from './tables';
 
@@ -33,18 +29,6 @@ export interface StatusChange extends TrackingChange {
 }
 
 type OrderChanges = Partial<Omit<OrderRow, 'sequenceNumber'>>;
-
-async function lockOrder(
-  tx: Transaction,
-  selector: OrderSelector,
-): Promise<OrderRow> {
-  const [row] = await tx
-    .select()
-    .from(orders)
-    .where(matchOrder(selector))
-    .for('no key update');
-  return requireFound(row, `order ${selector.reference}`);
-}
 
 async function saveOrder(
   tx: Transaction,

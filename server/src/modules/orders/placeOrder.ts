@@ -4,9 +4,11 @@ import {
   type Order,
   type OrderRequest,
 } from '@voltagora/domain';
+import {sql} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Database, Transaction} from '../../db/database';
 import {generateId} from '../../db/ids';
+import {createPlaceholders, definePreparedQuery} from '../../db/preparedQuery';
 import {enqueueJob} from '../../jobs/job';
 import type {UserRow} from '../account/tables';
 import {lockUser} from '../account/users';
@@ -40,6 +42,34 @@ async function admitRequest(
   return request;
 }
 
+const getInsertQuery = definePreparedQuery(db =>
+  db
+    .insert(orders)
+    .values({
+      ...createPlaceholders([
+        'id',
+        'userId',
+        'idempotencyKey',
+        'createdAt',
+        'lines',
+        'subtotalCents',
+        'deliveryFeeCents',
+        'codFeeCents',
+        'totalCents',
+        'paymentMethod',
+        'documentType',
+        'address',
+        'recipient',
+        'status',
+        'statusHistory',
+      ]),
+      // As a column value, the placeholder would store null as the JSON value null.
+      invoice: sql`${sql.placeholder('invoice')}`,
+    })
+    .returning()
+    .prepare('insert_order'),
+);
+
 async function createOrder(
   tx: Transaction,
   user: UserRow,
@@ -47,20 +77,17 @@ async function createOrder(
   now: Date,
 ): Promise<Order> {
   const lines = await priceOrderLines(tx, request.lines, now);
-  const [row] = await tx
-    .insert(orders)
-    .values({
-      ...request,
-      ...calculateOrderTotals(lines),
-      id: generateId(),
-      userId: user.id,
-      createdAt: now,
-      lines,
-      recipient: request.recipient ?? {name: user.name, phone: user.phone},
-      status: 'placed',
-      statusHistory: [{status: 'placed', at: now.toISOString()}],
-    })
-    .returning();
+  const [row] = await getInsertQuery(tx).execute({
+    ...request,
+    ...calculateOrderTotals(lines),
+    id: generateId(),
+    userId: user.id,
+    createdAt: now,
+    lines,
+    recipient: request.recipient ?? {name: user.name, phone: user.phone},
+    status: 'placed',
+    statusHistory: [{status: 'placed', at: now.toISOString()}],
+  } satisfies typeof orders.$inferInsert);
   assert(row);
   await editLockedBasket(tx, user.id, now, () => ({
     removedProductIds: lines.map(line => line.productId),

@@ -1,8 +1,8 @@
 import type {Order, OrderStatus} from '@voltagora/domain';
-import {and, desc, eq, lt, or, type SQL} from 'drizzle-orm';
-import type {QueryExecutor} from '../../db/database';
+import {and, desc, eq, lt, or, sql, type SQL} from 'drizzle-orm';
+import type {QueryExecutor, Transaction} from '../../db/database';
+import {definePreparedQuery} from '../../db/preparedQuery';
 import {requireFound} from '../../http/ApiError';
-import {users} from '../account/tables';
 import {formatOrderNumber, parseOrderNumber} from './orderNumber';
 import {orders, type OrderRow, type StoredOrderLine} from './tables';
 
@@ -57,58 +57,94 @@ export interface OrderSelector {
   userId?: string;
 }
 
-export function matchOrder({
+/** The condition for an OrderSelector; `encodeSelector` supplies its placeholders. */
+const MATCHES_SELECTOR = and(
+  or(
+    eq(orders.id, sql.placeholder('reference')),
+    eq(orders.sequenceNumber, sql.placeholder('sequenceNumber')),
+  ),
+  or(
+    sql`${sql.placeholder('isRetailer')}`,
+    eq(orders.userId, sql.placeholder('userId')),
+  ),
+);
+
+function encodeSelector({
   reference,
   userId,
-}: OrderSelector): SQL | undefined {
-  const sequenceNumber = parseOrderNumber(reference);
-  return and(
-    or(
-      eq(orders.id, reference),
-      sequenceNumber === null
-        ? undefined
-        : eq(orders.sequenceNumber, sequenceNumber),
-    ),
-    userId === undefined ? undefined : eq(orders.userId, userId),
-  );
+}: OrderSelector): Record<string, unknown> {
+  return {
+    reference,
+    sequenceNumber: parseOrderNumber(reference),
+    isRetailer: userId === undefined,
+    userId,
+  };
 }
 
-function selectRecords(
-  executor: QueryExecutor,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<OrderRecord[]> {
-  return executor
-    .select({row: orders, customerEmail: users.email})
+const RECORD_FIELDS = {
+  row: orders,
+  customerEmail: sql<
+    string | null
+  >`(select email from users where users.id = orders.user_id)`,
+};
+
+const getRecordQuery = definePreparedQuery(db =>
+  db
+    .select(RECORD_FIELDS)
     .from(orders)
-    .leftJoin(users, eq(users.id, orders.userId))
-    .where(condition)
-    .orderBy(desc(orders.sequenceNumber))
-    .limit(limit);
-}
+    .where(MATCHES_SELECTOR)
+    .prepare('select_order'),
+);
 
 /** Throws 404 `not_found`, also for the order of another account. */
 export async function getOrderRecord(
   executor: QueryExecutor,
   selector: OrderSelector,
 ): Promise<OrderRecord> {
-  const [record] = await selectRecords(executor, matchOrder(selector), 1);
+  const [record] = await getRecordQuery(executor).execute(
+    encodeSelector(selector),
+  );
   return requireFound(record, `order ${selector.reference}`);
 }
+
+const getLockQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(orders)
+    .where(MATCHES_SELECTOR)
+    .for('no key update')
+    .prepare('lock_order'),
+);
+
+/** Serialises the changes to one order. Throws as `getOrderRecord` does. */
+export async function lockOrder(
+  tx: Transaction,
+  selector: OrderSelector,
+): Promise<OrderRow> {
+  const [row] = await getLockQuery(tx).execute(encodeSelector(selector));
+  return requireFound(row, `order ${selector.reference}`);
+}
+
+const getKeyQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.userId, sql.placeholder('userId')),
+        eq(orders.idempotencyKey, sql.placeholder('idempotencyKey')),
+      ),
+    )
+    .prepare('select_order_by_key'),
+);
 
 export async function findOrderByKey(
   executor: QueryExecutor,
   userId: string,
   idempotencyKey: string,
 ): Promise<Order | undefined> {
-  // Nearly every key is new, so the first query selects one column and not the whole order.
-  const [selector] = await executor
-    .select({reference: orders.id})
-    .from(orders)
-    .where(
-      and(eq(orders.userId, userId), eq(orders.idempotencyKey, idempotencyKey)),
-    );
-  return selector && toOrder((await getOrderRecord(executor, selector)).row);
+  const [row] = await getKeyQuery(executor).execute({userId, idempotencyKey});
+  return row && toOrder(row);
 }
 
 async function selectPage<Item>(
@@ -120,11 +156,12 @@ async function selectPage<Item>(
   const isAfterCursor = cursor
     ? lt(orders.sequenceNumber, Number(cursor))
     : undefined;
-  const records = await selectRecords(
-    executor,
-    and(condition, isAfterCursor),
-    limit + 1,
-  );
+  const records = await executor
+    .select(RECORD_FIELDS)
+    .from(orders)
+    .where(and(condition, isAfterCursor))
+    .orderBy(desc(orders.sequenceNumber))
+    .limit(limit + 1);
   return {
     orders: records.slice(0, limit).map(mapRecord),
     nextCursor:

@@ -1,7 +1,8 @@
 import {normalizeBarcode, normalizeProductCode} from '@voltagora/domain';
-import {and, eq, not} from 'drizzle-orm';
+import {and, eq, not, sql} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {QueryExecutor} from '../../db/database';
+import {definePreparedQuery} from '../../db/preparedQuery';
 import {ApiError} from '../../http/ApiError';
 import {selectEffectivePriceCents} from '../prices/effectivePrice';
 import {productBarcodes, products, type ProductRow} from './tables';
@@ -13,23 +14,33 @@ export type PricedProduct = Pick<
   effectivePriceCents: number;
 };
 
-/** Returns the products of `ids` by id, without deleted ones. */
-export async function findPricedProducts(
-  executor: QueryExecutor,
-  ids: readonly string[],
-  now: Date,
-): Promise<Map<string, PricedProduct>> {
-  const rows = await executor
+const getPricingQuery = definePreparedQuery(db =>
+  db
     .select({
       id: products.id,
       code: products.code,
       name: products.name,
       onlineAvailable: products.onlineAvailable,
       stockStatus: products.stockStatus,
-      effectivePriceCents: selectEffectivePriceCents(now),
+      effectivePriceCents: selectEffectivePriceCents(sql.placeholder('now')),
     })
     .from(products)
-    .where(and(isAnyOf(products.id, ids), not(products.isDeleted)));
+    .where(
+      and(
+        isAnyOf(products.id, sql.placeholder('ids')),
+        not(products.isDeleted),
+      ),
+    )
+    .prepare('select_priced_products'),
+);
+
+/** Returns the products of `ids` by id, without deleted ones. */
+export async function findPricedProducts(
+  executor: QueryExecutor,
+  ids: readonly string[],
+  now: Date,
+): Promise<Map<string, PricedProduct>> {
+  const rows = await getPricingQuery(executor).execute({ids, now});
   return new Map(rows.map(row => [row.id, row]));
 }
 

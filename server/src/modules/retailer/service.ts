@@ -1,6 +1,7 @@
 import type {Retailer} from '@voltagora/domain';
 import {sql} from 'drizzle-orm';
 import type {QueryExecutor} from '../../db/database';
+import {definePreparedQuery} from '../../db/preparedQuery';
 import {retailerDetails} from './tables';
 
 const DEFAULT_RETAILER: Retailer = {
@@ -11,8 +12,12 @@ const DEFAULT_RETAILER: Retailer = {
   appVersions: null,
 };
 
+const getRetailerQuery = definePreparedQuery(db =>
+  db.select().from(retailerDetails).prepare('select_retailer'),
+);
+
 export async function getRetailer(executor: QueryExecutor): Promise<Retailer> {
-  const [row] = await executor.select().from(retailerDetails);
+  const [row] = await getRetailerQuery(executor).execute();
   return {...DEFAULT_RETAILER, ...row?.sections};
 }
 
