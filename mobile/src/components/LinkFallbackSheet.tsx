@@ -34,8 +34,8 @@ export function LinkFallbackSheet({
         <AppText color="textSecondary">
           Press and hold the {noun} to copy it.
         </AppText>
-        <Card padding={18} style={{backgroundColor: colors.background}}>
-          <AppText selectable variant="section" align="center">
+        <Card padding={16} style={{backgroundColor: colors.background}}>
+          <AppText selectable variant="button" align="center">
             {link.text}
           </AppText>
         </Card>

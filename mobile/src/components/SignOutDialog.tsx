@@ -15,7 +15,7 @@ export function SignOutDialog(
       {...props}
       icon="logout"
       title="Sign out?"
-      message="Your orders, addresses, saved basket and price alerts leave this phone and stay in your account."
+      message="Your orders, addresses, saved basket, price alerts and backed-up favourites leave this phone and stay in your account."
       confirmLabel="Sign out"
       onConfirm={() => dispatch(signOut())}>
       {hasUnsentEdits && (

@@ -9,6 +9,8 @@ export interface ExternalLink {
   text: string;
 }
 
+type StoreLocation = Pick<Store, 'address' | 'city' | 'lat' | 'lng'>;
+
 // A `geo:` link shows a position without a route, and iOS has no handler for it.
 const ROUTE_URL_PREFIXES: Record<AppConfig['operatingSystem'], string> = {
   android: 'https://www.google.com/maps/dir/?api=1&destination=',
@@ -33,12 +35,12 @@ export function createWebLink(url: string): ExternalLink {
   return {type: 'web', url, text: url};
 }
 
-export function formatStoreAddress({address, city}: Store): string {
+export function formatStoreAddress({address, city}: StoreLocation): string {
   return `${address}, ${city}`;
 }
 
 export function createRouteLink(
-  store: Store,
+  store: StoreLocation,
   operatingSystem: AppConfig['operatingSystem'],
 ): ExternalLink {
   const destination = `${store.lat.toFixed(6)},${store.lng.toFixed(6)}`;

@@ -3,14 +3,24 @@ import Supercluster from 'supercluster';
 import type {MapRegion} from '../../platform';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 52;
-const MIN_SPAN_DEGREES = 0.06;
+const CLUSTER_RADIUS = 46;
+const MAX_CLUSTER_ZOOM = 16;
+const MIN_SPAN_DEGREES = 0.04;
+const MIN_CLUSTER_SPAN_DEGREES = 0.001;
 /** Leaves room for the pins at the edges of a region. */
-const REGION_PADDING_FACTOR = 1.45;
+const REGION_PADDING_FACTOR = 1.3;
 
-export type MapPoint =
-  | {type: 'store'; store: Store}
-  | ({type: 'cluster'; clusterId: number; count: number} & Coordinates);
+type ClusterIndex = Supercluster<{store: Store}>;
+
+interface ClusterPoint extends Coordinates {
+  type: 'cluster';
+  clusterId: number;
+  count: number;
+  /** Returns the region that shows the stores of this cluster. */
+  getRegion(): MapRegion;
+}
+
+export type MapPoint = {type: 'store'; store: Store} | ClusterPoint;
 
 /** Returns a region that shows all of `positions`, which must not be empty. */
 export function calculateRegion(
@@ -32,22 +42,28 @@ export function calculateRegion(
   return {lat, lng, latDelta, lngDelta};
 }
 
+function convertFeature(
+  {properties, geometry}: ReturnType<ClusterIndex['getClusters']>[number],
+  index: ClusterIndex,
+): MapPoint {
+  if (!('cluster' in properties)) {
+    return {type: 'store', store: properties.store};
+  }
+  const {cluster_id: clusterId, point_count: count} = properties;
+  const [lng = 0, lat = 0] = geometry.coordinates;
+  const getRegion = (): MapRegion =>
+    calculateRegion(
+      index.getLeaves(clusterId, count).map(leaf => leaf.properties.store),
+      MIN_CLUSTER_SPAN_DEGREES,
+    );
+  return {type: 'cluster', clusterId, count, lat, lng, getRegion};
+}
+
 /** Groups stores whose pins would overlap, so the number of markers depends only on the size of the map. */
 export class StoreClusters {
-  private readonly index = new Supercluster<{store: Store}>({
-    extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS,
-  });
+  private readonly indexesByZoom = new Map<number, ClusterIndex>();
 
-  constructor(stores: readonly Store[]) {
-    this.index.load(
-      stores.map(store => ({
-        type: 'Feature',
-        properties: {store},
-        geometry: {type: 'Point', coordinates: [store.lng, store.lat]},
-      })),
-    );
-  }
+  constructor(private readonly stores: readonly Store[]) {}
 
   /** Returns the points in `region` and just outside it, on a map that is `mapWidth` points wide. */
   listPoints(
@@ -57,31 +73,33 @@ export class StoreClusters {
     const zoom = Math.round(
       Math.log2((360 * mapWidth) / (lngDelta * TILE_SIZE)),
     );
+    const index = this.loadIndex(Math.max(0, Math.min(zoom, MAX_CLUSTER_ZOOM)));
     const [latRadius, lngRadius] = [latDelta * 0.6, lngDelta * 0.6];
-    return this.index
+    return index
       .getClusters(
         [lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius],
         zoom,
       )
-      .map(({properties, geometry}) => {
-        const [pointLng = 0, pointLat = 0] = geometry.coordinates;
-        return 'cluster' in properties
-          ? {
-              type: 'cluster',
-              clusterId: properties.cluster_id,
-              count: properties.point_count,
-              lat: pointLat,
-              lng: pointLng,
-            }
-          : {type: 'store', store: properties.store};
-      });
+      .map(feature => convertFeature(feature, index));
   }
 
-  getClusterRegion(clusterId: number): MapRegion {
-    const leaves = this.index.getLeaves(clusterId, Infinity);
-    return calculateRegion(
-      leaves.map(leaf => leaf.properties.store),
-      0.001,
-    );
+  // Indexes one zoom level at a time, since building all of them delays the first frame.
+  private loadIndex(zoom: number): ClusterIndex {
+    const index =
+      this.indexesByZoom.get(zoom) ??
+      new Supercluster<{store: Store}>({
+        extent: TILE_SIZE,
+        radius: CLUSTER_RADIUS,
+        minZoom: zoom,
+        maxZoom: zoom,
+      }).load(
+        this.stores.map(store => ({
+          type: 'Feature',
+          properties: {store},
+          geometry: {type: 'Point', coordinates: [store.lng, store.lat]},
+        })),
+      );
+    this.indexesByZoom.set(zoom, index);
+    return index;
   }
 }

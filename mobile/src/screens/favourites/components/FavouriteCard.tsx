@@ -76,6 +76,7 @@ export function FavouriteCard({
       icon="trash-can-outline"
       label={`Remove ${product?.name ?? favourite.name ?? UNKNOWN_NAME}`}
       onPress={() => dispatch(removeFavourite(favourite))}
+      style={styles.removeButton}
     />
   );
   if (!product) {
@@ -96,6 +97,7 @@ export function FavouriteCard({
           color="primaryText"
           label={`Add ${product.name} to basket`}
           onPress={() => dispatch(addToBasket(product, 1))}
+          style={styles.basketButton}
         />
       )}
     </ProductRow>
@@ -107,4 +109,6 @@ const styles = StyleSheet.create({
   content: {flex: 1, flexDirection: 'row', gap: 12, margin: 10, marginRight: 0},
   text: {flex: 1, justifyContent: 'center', gap: 6},
   actions: {padding: 4},
+  removeButton: {marginRight: 4},
+  basketButton: {marginBottom: 6},
 });

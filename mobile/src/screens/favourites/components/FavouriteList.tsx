@@ -5,6 +5,7 @@ import {ErrorState} from '../../../components/EmptyState';
 import {gridStyles} from '../../../components/gridStyles';
 import {ListSkeleton} from '../../../components/Skeleton';
 import type {SavedFavourite} from '../../../features/favourites/favouritesSlice';
+import {useWideColumnCount} from '../../../hooks/useColumnCount';
 import {useProductRefresh, useProducts} from '../../../hooks/useProducts';
 import {FavouriteCard} from './FavouriteCard';
 
@@ -13,6 +14,7 @@ export function FavouriteList({
 }: {
   favourites: readonly SavedFavourite[];
 }): ReactNode {
+  const columnCount = useWideColumnCount();
   const productIds = favourites.map(item => item.productId);
   const {
     data: productsById,
@@ -40,6 +42,7 @@ export function FavouriteList({
           />
         </View>
       )}
+      numColumns={columnCount}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={gridStyles.content}
     />

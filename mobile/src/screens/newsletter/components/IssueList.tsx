@@ -34,12 +34,12 @@ export function IssueList({
       )}
       ListHeaderComponent={
         <View style={[gridStyles.cell, styles.header]}>
-          <OfflineNote message="Offline · Issues you have opened still work" />
+          <OfflineNote message="Offline · Opened issues still work" />
           {latestIssue && <LatestIssueCard issue={latestIssue} />}
           {!isPushActive && (
             <Banner
               icon="bell-outline"
-              message="Get a notification for each issue"
+              message="Hear about new issues"
               action={{
                 label: 'Turn on',
                 onPress: () => dispatch(setPushEnabled(true)),

@@ -20,11 +20,11 @@ interface CityPickerProps {
   onClose(): void;
 }
 
-// Names a store, which distinguishes two cities of the same name.
+// An address distinguishes two cities of the same name.
 function describeStores({stores: [firstStore, ...otherStores]}: City): string {
   return otherStores.length > 0
-    ? `${firstStore.name} and ${otherStores.length} more`
-    : firstStore.name;
+    ? `${firstStore.address} and ${otherStores.length} more`
+    : firstStore.address;
 }
 
 export function CityPicker({

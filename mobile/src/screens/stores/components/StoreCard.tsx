@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
@@ -12,6 +12,9 @@ import {formatStoreAddress} from '../../../utils/externalLinks';
 import {STORE_APPEARANCES} from '../storeAppearances';
 import type {StoreEntry} from '../storeDistances';
 import {formatDistance} from '../storeText';
+
+/** Below this window width, the text needs the space of the image. */
+const MIN_WIDTH_FOR_IMAGE = 350;
 
 interface StoreCardProps extends StoreEntry {
   isNearest: boolean;
@@ -27,6 +30,7 @@ export function StoreCard({
   onRoute,
 }: StoreCardProps): ReactNode {
   const {colors} = useTheme();
+  const {width, fontScale} = useWindowDimensions();
   const navigation = useAppNavigation();
   const {label, icon, tone} = STORE_APPEARANCES[store.type];
   const address = formatStoreAddress(store);
@@ -48,12 +52,14 @@ export function StoreCard({
         aria-label={[store.name, label, address, ...proximity].join(', ')}
         onPress={() => navigation.push('StoreDetail', {storeId: store.id})}
         style={styles.content}>
-        <ProductImage
-          url={store.imageUrl}
-          contentFit="cover"
-          fallbackIcon={icon}
-          style={styles.image}
-        />
+        {width / fontScale >= MIN_WIDTH_FOR_IMAGE && (
+          <ProductImage
+            url={store.imageUrl}
+            contentFit="cover"
+            fallbackIcon={icon}
+            style={styles.image}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="name" numberOfLines={2}>
             {store.name}
@@ -86,7 +92,7 @@ export function StoreCard({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row'},
+  card: {flexGrow: 1, flexDirection: 'row'},
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {gridStyles} from '../../../components/gridStyles';
 import {usePlatform} from '../../../context/ServicesContext';
+import {useWideColumnCount} from '../../../hooks/useColumnCount';
 import {useLinkOpener} from '../../../hooks/useLinkOpener';
 import {createRouteLink} from '../../../utils/externalLinks';
 import type {StoreEntry} from '../storeDistances';
@@ -24,6 +25,7 @@ export function StoreList({
 }: StoreListProps): ReactNode {
   const {operatingSystem} = usePlatform().config;
   const [openLink, fallbackSheet] = useLinkOpener();
+  const columnCount = useWideColumnCount();
   const listRef = useRef<FlashListRef<StoreEntry>>(null);
   useEffect(() => {
     const index = entries.findIndex(entry => entry.store.id === selectedId);
@@ -61,6 +63,7 @@ export function StoreList({
             />
           </View>
         )}
+        numColumns={columnCount}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={gridStyles.content}

@@ -56,7 +56,7 @@ function createMarker(
   colors: ThemeColors,
 ): MapMarker {
   if (point.type === 'cluster') {
-    const {clusterId, ...cluster} = point;
+    const {clusterId, getRegion, ...cluster} = point;
     return {
       ...cluster,
       id: `cluster:${clusterId}`,
@@ -121,10 +121,7 @@ export function StoreMap({
   function handleMarkerPress(markerId: string): void {
     const point = points[markers.findIndex(marker => marker.id === markerId)];
     if (point?.type === 'cluster') {
-      setZoom({
-        content,
-        region: content.clusters.getClusterRegion(point.clusterId),
-      });
+      setZoom({content, region: point.getRegion()});
     } else if (point) {
       onSelect(point.store.id);
     }
@@ -153,7 +150,7 @@ export function StoreMap({
 
 const styles = StyleSheet.create({
   frame: {
-    flex: 1,
+    flex: 1.1,
     marginHorizontal: PAGE_MARGIN,
     marginTop: 6,
     overflow: 'hidden',
