@@ -37,6 +37,16 @@ test('serves an issue with scripts forbidden and absolute media URLs', async () 
   );
 });
 
+test('serves a published issue as JSON, and returns 404 for a scheduled one', async () => {
+  const {status, startsAt, ...issue} = await postIssue();
+  const scheduledIssue = await postIssue({validFrom: '2999-01-01'});
+
+  await server.api
+    .get(`/newsletter-issues/${issue.id}`)
+    .expect(200, {...issue, html: '<h1>Προσφορές</h1>'});
+  await server.api.get(`/newsletter-issues/${scheduledIssue.id}`).expect(404);
+});
+
 test('gives a corrected issue a new htmlUrl without a second announcement', async () => {
   const device = await registerDevice(server);
   const issue = await postIssue();
