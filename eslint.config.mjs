@@ -154,6 +154,21 @@ export default typescript.config(
     },
   },
   {
+    // react-native-web renders such text; React Native reports an error.
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$|^Caption$/])) > ' +
+            ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A string must be a child of a text component.',
+        },
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',

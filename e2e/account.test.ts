@@ -177,6 +177,14 @@ test('edits the name, addresses and invoice details, and keeps a form through fa
   await expect(app.getByRole('heading', {name: 'Maria Dimou'})).toBeVisible();
 
   await app.pressButton('Add a company');
+  await fillFields(app, {'Company name': 'Unsaved'});
+  await app.pressButton('Cancel');
+  await expect(app.getByRole('dialog')).toHaveCount(1);
+  await auditScreen(app, 'account-discard');
+  await app.pressButton('Discard');
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+
+  await app.pressButton('Add a company');
   await fillFields(app, {
     'Company name': 'Dimou Studio',
     'Tax ID': '094014201',

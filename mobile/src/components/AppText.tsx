@@ -33,7 +33,8 @@ export function AppText({
 /** Text that screen readers announce when it changes, such as a result count or an error. */
 export function LiveText(props: AppTextProps & {children: string}): ReactNode {
   useAnnouncement(props.children);
-  return <AppText aria-live="polite" {...props} />;
+  // Unlike View, the native Text ignores `aria-live`.
+  return <AppText accessibilityLiveRegion="polite" {...props} />;
 }
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);

@@ -2,15 +2,23 @@ import {NavigationContext} from '@react-navigation/native';
 import {
   useCallback,
   useContext,
-  useEffect,
+  useState,
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type ModalProps,
+} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/ThemeContext';
+import {useOverlayQueue} from './overlayQueue';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -19,12 +27,6 @@ interface OverlayProps {
   justifyContent: 'center' | 'flex-end';
   onClose(): void;
   children: ReactNode;
-}
-
-let visibleOverlayCount = 0;
-
-export function hasVisibleOverlay(): boolean {
-  return visibleOverlayCount > 0;
 }
 
 // Unlike `useIsFocused`, this also works outside the navigator, where it returns true.
@@ -45,9 +47,26 @@ function useIsHostFocused(): boolean {
   );
 }
 
+// iOS also animates the dismissal of an unmounted Modal, and drops a modal that is presented meanwhile.
+function FadeInModal(props: ModalProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const [isAnimated, setIsAnimated] = useState(!isMotionReduced);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isAnimated ? 'fade' : 'none'}
+      onShow={() => Platform.OS === 'ios' && setIsAnimated(false)}
+      {...props}
+    />
+  );
+}
+
 /**
  * A modal layer over a scrim. A press on the scrim or Android's back button calls `onClose`.
- * It is hidden while a deep link or a forced Sign In covers its screen.
+ * It is hidden while a deep link or a forced Sign In covers its screen. One overlay is
+ * visible at a time, so overlays cannot be nested.
  */
 export function Overlay({
   isVisible,
@@ -58,24 +77,10 @@ export function Overlay({
 }: OverlayProps): ReactNode {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const isShown = useIsHostFocused() && isVisible;
-  useEffect(() => {
-    visibleOverlayCount += Number(isShown);
-    return () => {
-      visibleOverlayCount -= Number(isShown);
-    };
-  }, [isShown]);
-  // Unmounting closes at once. iOS cannot present another modal or screen during a closing animation.
+  const isShown = useOverlayQueue(useIsHostFocused() && isVisible);
   return (
     isShown && (
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={title}
-        animationType={isMotionReduced ? 'none' : 'fade'}
-        onRequestClose={onClose}>
+      <FadeInModal aria-label={title} onRequestClose={onClose}>
         <GestureHandlerRootView
           style={[styles.fill, {backgroundColor: colors.scrim}]}>
           <KeyboardAvoidingView
@@ -91,7 +96,7 @@ export function Overlay({
             {children}
           </KeyboardAvoidingView>
         </GestureHandlerRootView>
-      </Modal>
+      </FadeInModal>
     )
   );
 }

@@ -92,7 +92,6 @@ function ToastNotifier({toast}: {toast: Toast}): ReactNode {
     <NotifierRoot
       ref={notifierRef}
       omitGlobalMethodsHookup
-      useRNScreensOverlay
       Component={ToastCard}
       duration={0}
       hideOnPress={false}

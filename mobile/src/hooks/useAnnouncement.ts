@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, Platform} from 'react-native';
 
-/** Has VoiceOver speak `message` when it changes. Other platforms read the element's `aria-live`, which iOS lacks. */
+/** Has VoiceOver speak `message` when it changes. Other platforms read the element's live region, which iOS lacks. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message && Platform.OS === 'ios') {

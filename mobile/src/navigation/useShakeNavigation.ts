@@ -1,6 +1,6 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {hasVisibleOverlay} from '../components/Overlay';
+import {hasVisibleOverlay} from '../components/overlayQueue';
 import {usePlatform} from '../context/ServicesContext';
 import {selectIsForeground} from '../features/lifecycle/lifecycleSlice';
 import {createShakeDetector} from '../features/offers/shakeDetector';

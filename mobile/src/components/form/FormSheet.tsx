@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {FormProvider, useFormState, type FieldValues} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {getErrorMessage} from '../../services/errorMessages';
 import {Banner} from '../Banner';
@@ -7,7 +8,7 @@ import {Button} from '../Button';
 import {ScreenScrollView} from '../Screen';
 import {Sheet} from '../Sheet';
 import {TextButton} from '../TextButton';
-import {DiscardDialog} from './DiscardDialog';
+import {DiscardFooter} from './DiscardDialog';
 import {useFormSubmit, type FormSubmitOptions} from './useFormSubmit';
 
 interface FormSheetProps<Input extends FieldValues, Output> extends Omit<
@@ -46,15 +47,22 @@ export function FormSheet<Input extends FieldValues, Output>({
     fieldsByErrorCode,
     onSubmit: async values => {
       setErrorMessage(null);
+      setIsDiscarding(false);
       await onSubmit(values);
       onClose();
       toasts.showToast({type: 'success', message: successMessage});
     },
-    // On Android a sheet covers the retry toast.
+    // A sheet covers the retry toast.
     onError: error => setErrorMessage(getErrorMessage(error)),
   });
-  const requestClose = (): void =>
-    isDirty ? setIsDiscarding(true) : onClose();
+  function requestClose(): void {
+    if (isDirty) {
+      Keyboard.dismiss();
+      setIsDiscarding(true);
+    } else {
+      onClose();
+    }
+  }
 
   return (
     <Sheet
@@ -63,30 +71,32 @@ export function FormSheet<Input extends FieldValues, Output>({
       onClose={requestClose}
       headerAction={<TextButton label="Cancel" onPress={requestClose} />}
       footer={
-        <>
-          {errorMessage !== null && (
-            <Banner
-              icon="alert-circle-outline"
-              tone="danger"
-              message={errorMessage}
-            />
-          )}
-          <Button
-            label={submitLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isSubmitting}
-            onPress={submitForm}
+        isDiscarding ? (
+          <DiscardFooter
+            onConfirm={onClose}
+            onClose={() => setIsDiscarding(false)}
           />
-        </>
+        ) : (
+          <>
+            {errorMessage !== null && (
+              <Banner
+                icon="alert-circle-outline"
+                tone="danger"
+                message={errorMessage}
+              />
+            )}
+            <Button
+              label={submitLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isBusy={isSubmitting}
+              onPress={submitForm}
+            />
+          </>
+        )
       }>
       <ScreenScrollView>
         <FormProvider {...form}>{children(submitForm)}</FormProvider>
       </ScreenScrollView>
-      <DiscardDialog
-        isVisible={isDiscarding}
-        onConfirm={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
     </Sheet>
   );
 }

@@ -67,7 +67,6 @@ export function TotalsRows({
 }): ReactNode {
   return (
     <>
-      {' '}
       <AmountRow label="Subtotal" amountCents={totals.subtotalCents} />
       <AmountRow label="Delivery" amountCents={totals.deliveryFeeCents} />
       <AmountRow

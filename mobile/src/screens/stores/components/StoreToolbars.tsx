@@ -70,7 +70,7 @@ export function NearestRow({
       <View style={styles.summary}>
         <LiveText variant="name">{formatCount(count, 'location')}</LiveText>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="textSecondary"
           numberOfLines={1}>
