@@ -72,6 +72,48 @@ test('asks the server after a local miss, and offers Search for an unknown barco
   await expect(app.getByRole('searchbox')).toBeFocused();
 });
 
+test('offers a retry, and does not report a missing product, when the server lookup fails', async ({
+  openApp,
+}) => {
+  const app = await openApp();
+  await waitForCatalogue(app);
+  await app.admin.updateProduct(priced20.code, {barcodes: ['4006381333931']});
+  await app.openTab('Scan');
+  app.cutServer();
+  await app.device.scanBarcode('4006381333931');
+  await expect(app.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await expect(app.getByText('Product not found')).toBeHidden();
+  app.restoreServer();
+  await app.pressButton('Retry');
+  await expectProductDetail(app, priced20);
+
+  app.cutServer();
+  await app.device.openDeepLink('voltagora://product/unknown');
+  await expect(
+    app.getByRole('heading', {name: 'That didn’t load'}),
+  ).toBeVisible();
+  app.restoreServer();
+  await app.pressButton('Try again');
+  await expect(
+    app.getByRole('heading', {name: 'We can’t find this product'}),
+  ).toBeVisible();
+});
+
+test('opens the product when a second barcode is read during its lookup', async ({
+  openApp,
+}) => {
+  const app = await openApp();
+  await waitForCatalogue(app);
+  await app.admin.updateProduct(priced20.code, {barcodes: ['5901234123457']});
+  await app.openTab('Scan');
+  await app.page.route(/code=5901234123457/, async route => {
+    await app.device.scanBarcode('SN-4417-0093');
+    await route.fallback();
+  });
+  await app.device.scanBarcode('5901234123457');
+  await expectProductDetail(app, priced20);
+});
+
 test('acceptance check 3: with the camera denied, a typed code finds the product', async ({
   openApp,
 }) => {

@@ -8,7 +8,7 @@ import {useProductRefresh, useProducts} from './useProducts';
 
 export interface BasketItem extends BasketLine, OrderLine {
   product: PricedProduct | undefined;
-  /** `unknown` for a product that this device lacks, until the server has been asked. */
+  /** `unknown` for a product that this device lacks, until the server has answered. */
   status: 'available' | 'unavailable' | 'unknown';
 }
 
@@ -52,11 +52,11 @@ export function useBasketItems(): BasketItemsRead {
     hasFailed,
     retryRead,
   } = useProducts(productIds);
-  const isPending = useProductRefresh(productIds) || isLoading;
-  const offlineName = useAppSelector(selectIsOffline)
-    ? 'Connect to see this product'
-    : null;
-  const placeholderName = isPending ? 'Loading product…' : offlineName;
+  const refresh = useProductRefresh(productIds);
+  const isUnreachable = useAppSelector(selectIsOffline) || refresh.hasFailed;
+  const unreachableName = isUnreachable ? 'Connect to see this product' : null;
+  const placeholderName =
+    refresh.isPending || isLoading ? 'Loading product…' : unreachableName;
   const items = useMemo(
     () =>
       products &&

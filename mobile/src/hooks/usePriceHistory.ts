@@ -6,8 +6,10 @@ import {
   buildPriceSeries,
   type PriceSeries,
 } from '../features/priceHistory/priceSeries';
+import {isTransientError} from '../services/apiError';
 import {useGetPriceHistoryQuery} from '../services/priceHistoryApi';
 import {useAppSelector} from './useAppStore';
+import {useRetryToast} from './useRetryToast';
 
 interface PriceHistory {
   /** Undefined until the history has been fetched once on this device. */
@@ -27,6 +29,10 @@ export function usePriceHistory({
     {productId, priceCents},
     {skip: isOffline},
   );
+  useRetryToast({
+    error: isTransientError(query.error) ? query.error : undefined,
+    refetch: query.refetch,
+  });
   return {
     series: useMemo(
       () => samples && buildPriceSeries(samples, priceCents, Date.now()),

@@ -33,26 +33,49 @@ export function useProducts(
   );
 }
 
-/** Re-reads `ids` from the server while the screen is focused and online. Returns whether the first attempt is pending. */
-export function useProductRefresh(ids: readonly string[]): boolean {
+interface ProductRefresh {
+  /** True until the first attempt, or a retry, has settled. */
+  isPending: boolean;
+  /** While true, an id that is absent locally can still exist on the server. */
+  hasFailed: boolean;
+  retryRefresh(): void;
+}
+
+/** Re-reads `ids` from the server while the screen is focused and online. */
+export function useProductRefresh(ids: readonly string[]): ProductRefresh {
   const {catalogueSync, toasts} = useServices();
   const isOffline = useAppSelector(selectIsOffline);
   const stableIds = useStableIds(ids);
-  const [settledIds, setSettledIds] = useState<readonly string[]>();
+  const [outcome, setOutcome] = useState<{
+    ids: readonly string[];
+    hasFailed: boolean;
+  }>();
   const isEnabled = !isOffline && stableIds.length > 0;
 
+  const refreshProducts = useCallback(
+    function runAttempt(): void {
+      setOutcome(current => (current?.hasFailed ? undefined : current));
+      catalogueSync.refreshProducts(stableIds).then(
+        () => setOutcome({ids: stableIds, hasFailed: false}),
+        (error: unknown) => {
+          setOutcome({ids: stableIds, hasFailed: true});
+          toasts.showError(error, runAttempt);
+        },
+      );
+    },
+    [catalogueSync, stableIds, toasts],
+  );
   useFocusEffect(
     useCallback(() => {
-      function refreshProducts(): void {
-        void catalogueSync
-          .refreshProducts(stableIds)
-          .catch(error => toasts.showError(error, refreshProducts))
-          .finally(() => setSettledIds(stableIds));
-      }
       if (isEnabled) {
         refreshProducts();
       }
-    }, [catalogueSync, isEnabled, stableIds, toasts]),
+    }, [isEnabled, refreshProducts]),
   );
-  return isEnabled && settledIds !== stableIds;
+  const isSettled = outcome?.ids === stableIds;
+  return {
+    isPending: isEnabled && !isSettled,
+    hasFailed: isEnabled && isSettled && outcome.hasFailed,
+    retryRefresh: refreshProducts,
+  };
 }

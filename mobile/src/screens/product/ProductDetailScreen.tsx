@@ -65,13 +65,16 @@ export function ProductDetailScreen({
     hasFailed,
     retryRead,
   } = useProducts([productId]);
-  const isRefreshing = useProductRefresh([productId]);
+  const refresh = useProductRefresh([productId]);
   const isOffline = useAppSelector(selectIsOffline);
   const product = productsById?.get(productId);
 
   function renderMissingState(): ReactNode {
-    if (isLoading || isRefreshing) {
+    if (isLoading || refresh.isPending) {
       return <ProductDetailSkeleton />;
+    }
+    if (refresh.hasFailed) {
+      return <ErrorState onRetry={refresh.retryRefresh} />;
     }
     return hasFailed ? (
       <ErrorState onRetry={retryRead} />

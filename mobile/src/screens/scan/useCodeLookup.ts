@@ -2,7 +2,6 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {hasErrorCode} from '../../services/apiError';
 
 // The camera reports a barcode for as long as it stays in view, also after a return from its product.
 const REPEAT_INTERVAL_MS = 2500;
@@ -13,7 +12,7 @@ interface CodeLookup {
   unmatchedCode: string | null;
   /** Opens the product with `code`. */
   lookUpCode(code: string): Promise<void>;
-  /** Looks up a camera reading, unless it repeats the previous one. */
+  /** Looks up a camera reading, unless it repeats a recent one. */
   handleBarcode(code: string): void;
   clearUnmatchedCode(): void;
 }
@@ -24,49 +23,49 @@ export function useCodeLookup(): CodeLookup {
   const [isLookingUp, setIsLookingUp] = useState(false);
   const [unmatchedCode, setUnmatchedCode] = useState<string | null>(null);
   const lookupIdRef = useRef(0);
-  const lastReadingRef = useRef({code: '', atMs: 0});
+  // A box often carries several barcodes, which the camera reports in turn.
+  const readingTimesRef = useRef(new Map<string, number>());
 
   useFocusEffect(
     useCallback(() => {
-      lastReadingRef.current.atMs = Date.now();
+      const readingTimes = readingTimesRef.current;
+      readingTimes.forEach((_atMs, code) => readingTimes.set(code, Date.now()));
       return () => setUnmatchedCode(null);
     }, []),
   );
 
   async function lookUpCode(code: string): Promise<void> {
     const lookupId = ++lookupIdRef.current;
+    const isLatest = (): boolean => lookupId === lookupIdRef.current;
     setIsLookingUp(true);
     setUnmatchedCode(null);
-    const product = await catalogueSync
-      .lookUpCode(code)
-      .catch((error: unknown) => {
-        // A code that the server refuses as malformed is simply not a product's.
-        if (!hasErrorCode(error, 'validation_failed')) {
-          toasts.showError(error, () => lookUpCode(code));
-        }
-        return null;
-      });
-    if (lookupId !== lookupIdRef.current) {
-      return;
+    try {
+      const product = await catalogueSync.lookUpCode(code);
+      if (product && navigation.isFocused()) {
+        navigation.push('ProductDetail', {productId: product.id});
+      } else if (isLatest() && navigation.isFocused()) {
+        setUnmatchedCode(code);
+      }
+    } catch (error) {
+      toasts.showError(error, () => lookUpCode(code));
     }
-    setIsLookingUp(false);
-    if (!product) {
-      setUnmatchedCode(code);
-    } else if (navigation.isFocused()) {
-      navigation.push('ProductDetail', {productId: product.id});
+    if (isLatest()) {
+      setIsLookingUp(false);
     }
   }
 
   function handleBarcode(code: string): void {
-    const previousReading = lastReadingRef.current;
-    const atMs = Date.now();
-    lastReadingRef.current = {code, atMs};
-    if (
-      code !== previousReading.code ||
-      atMs - previousReading.atMs > REPEAT_INTERVAL_MS
-    ) {
+    const readingTimes = readingTimesRef.current;
+    const nowMs = Date.now();
+    for (const [readCode, atMs] of readingTimes) {
+      if (nowMs - atMs > REPEAT_INTERVAL_MS) {
+        readingTimes.delete(readCode);
+      }
+    }
+    if (!readingTimes.has(code)) {
       void lookUpCode(code);
     }
+    readingTimes.set(code, nowMs);
   }
 
   return {

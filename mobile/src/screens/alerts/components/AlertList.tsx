@@ -38,7 +38,7 @@ export function AlertList({
     hasFailed,
     retryRead,
   } = useProducts(productIds);
-  const isRefreshing = useProductRefresh(productIds);
+  const isRefreshing = useProductRefresh(productIds).isPending;
   const refreshControl = useRefreshControl(() =>
     Promise.all([dispatch(refreshAlerts()), dispatch(syncCatalogueNow())]),
   );

@@ -21,15 +21,17 @@ const UNKNOWN_NAME = 'Saved product';
 
 function MissingProductRow({
   name,
+  hasRefreshFailed,
   children,
 }: {
   name: string | undefined;
+  hasRefreshFailed: boolean;
   children: ReactNode;
 }): ReactNode {
-  const isOffline = useAppSelector(selectIsOffline);
+  const isUnreachable = useAppSelector(selectIsOffline) || hasRefreshFailed;
   const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
   // A restored favourite without a name can be newer than the last sync.
-  const isDiscontinued = hasSynced && (name !== undefined || !isOffline);
+  const isDiscontinued = hasSynced && (name !== undefined || !isUnreachable);
   return (
     <Card padding={0} style={styles.card}>
       <View style={styles.content}>
@@ -62,12 +64,14 @@ interface FavouriteCardProps {
   product: PricedProduct | undefined;
   /** True while a missing `product` can still arrive. */
   isPending: boolean;
+  hasRefreshFailed: boolean;
 }
 
 export function FavouriteCard({
   favourite,
   product,
   isPending,
+  hasRefreshFailed,
 }: FavouriteCardProps): ReactNode {
   const dispatch = useAppDispatch();
   const removeButton = (
@@ -83,7 +87,9 @@ export function FavouriteCard({
     return isPending ? (
       <SkeletonBlock height={114} borderRadius={RADII.card} />
     ) : (
-      <MissingProductRow name={favourite.name}>
+      <MissingProductRow
+        name={favourite.name}
+        hasRefreshFailed={hasRefreshFailed}>
         {removeButton}
       </MissingProductRow>
     );

@@ -24,7 +24,7 @@ export function FavouriteList({
   } = useProducts(productIds);
   // Fixed, so that a removal does not request the other products again.
   const [initialIds] = useState(productIds);
-  const isPending = useProductRefresh(initialIds) || isLoading;
+  const refresh = useProductRefresh(initialIds);
 
   if (hasFailed) {
     return <ErrorState onRetry={retryRead} />;
@@ -38,7 +38,8 @@ export function FavouriteList({
           <FavouriteCard
             favourite={item}
             product={productsById.get(item.productId)}
-            isPending={isPending}
+            isPending={refresh.isPending || isLoading}
+            hasRefreshFailed={refresh.hasFailed}
           />
         </View>
       )}
