@@ -8,7 +8,7 @@ import {
 } from './fields';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_PASSWORD_LENGTH = 200;
 export const MAX_ADDRESS_COUNT = 20;
 export const POSTCODE_LENGTH = 5;
 export const TAX_ID_LENGTH = 9;

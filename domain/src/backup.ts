@@ -4,7 +4,7 @@ import {settingsSchema} from './settings';
 
 export const MAX_FAVOURITE_COUNT = 200;
 
-export const favouriteSchema = z.object({
+const favouriteSchema = z.object({
   productId: idSchema,
   addedAt: instantSchema,
 });

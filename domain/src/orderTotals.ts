@@ -1,4 +1,4 @@
-export const DELIVERY_FEE_CENTS = 300;
+const DELIVERY_FEE_CENTS = 300;
 export const FREE_DELIVERY_THRESHOLD_CENTS = 5000;
 export const COD_FEE_CENTS = 200;
 

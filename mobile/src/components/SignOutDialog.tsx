@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {signOut} from '../features/account/accountThunks';
-import {selectHasUnsentEdits} from '../features/basket/basketSelectors';
+import {selectUnsentAreaNames} from '../features/account/unsentChanges';
 import {useAppDispatch, useAppSelector} from '../hooks/useAppStore';
 import {Banner} from './Banner';
 import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
@@ -9,7 +9,8 @@ export function SignOutDialog(
   props: Pick<ConfirmDialogProps, 'isVisible' | 'onClose'>,
 ): ReactNode {
   const dispatch = useAppDispatch();
-  const hasUnsentEdits = useAppSelector(selectHasUnsentEdits);
+  const areaNames = useAppSelector(selectUnsentAreaNames);
+  const areaList = areaNames.join(', ').replace(/, (?=[^,]+$)/, ' and ');
   return (
     <ConfirmDialog
       {...props}
@@ -18,11 +19,11 @@ export function SignOutDialog(
       message="Your orders, addresses, saved basket, price alerts and backed-up favourites leave this phone and stay in your account."
       confirmLabel="Sign out"
       onConfirm={() => dispatch(signOut())}>
-      {hasUnsentEdits && (
+      {areaNames.length > 0 && (
         <Banner
-          icon="basket-off-outline"
+          icon="cloud-off-outline"
           tone="warning"
-          message="Your latest basket changes haven’t reached your account yet, and will be lost."
+          message={`Your latest ${areaList} changes haven’t reached your account yet, and will be lost.`}
         />
       )}
     </ConfirmDialog>

@@ -6,6 +6,7 @@ export type Unsubscribe = () => void;
 export type ConnectionType = 'wifi' | 'cellular' | 'offline';
 
 export interface NetworkMonitor {
+  /** Queries the system, since a suspended app receives no connection events. */
   getConnectionType(): Promise<ConnectionType>;
   subscribe(listener: (connectionType: ConnectionType) => void): Unsubscribe;
 }

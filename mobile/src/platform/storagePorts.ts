@@ -50,6 +50,7 @@ export interface FileSystem {
   /**
    * Resolves with any HTTP status once the body is complete. Rejects on a network
    * failure, a truncated body or an abort, and can then leave a partial file.
+   * The caller applies a timeout through `signal`.
    */
   downloadFile(request: DownloadRequest): Promise<{status: number}>;
 }

@@ -6,6 +6,7 @@ import {ApiError, hasErrorCode} from './apiError';
 import type {SendRequest} from './httpClient';
 
 interface SessionState {
+  userId: string;
   accessToken: string | null;
   /** Null for a restored session until the first refresh reads the keychain. */
   refreshToken: string | null;
@@ -32,10 +33,11 @@ export class SessionTokens {
   ) {}
 
   async startSession(
-    {accessToken, refreshToken}: Session,
+    {accessToken, refreshToken, user}: Session,
     isPersistent: boolean,
   ): Promise<void> {
     this.state = {
+      userId: user.id,
       accessToken,
       refreshToken,
       isPersistent,
@@ -44,9 +46,10 @@ export class SessionTokens {
     await this.writeKeychain();
   }
 
-  /** Resumes the session whose refresh token is in the keychain. Needs no network. */
-  restoreSession(): void {
+  /** Resumes the session of `userId`, whose refresh token is in the keychain. Needs no network. */
+  restoreSession(userId: string): void {
     this.state = {
+      userId,
       accessToken: null,
       refreshToken: null,
       isPersistent: true,
@@ -132,6 +135,10 @@ export class SessionTokens {
         schema: sessionSchema,
       });
       this.assertCurrent(state);
+      // After a failed storage write, the stored account can be older than the token in the keychain.
+      if (session.user.id !== state.userId) {
+        throw new ApiError('unauthorized');
+      }
       state.accessToken = session.accessToken;
       state.refreshToken = session.refreshToken;
       await this.writeKeychain();

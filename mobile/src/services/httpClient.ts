@@ -28,7 +28,7 @@ export type SendRequest = <Result = void>(
   request: HttpRequest<Result>,
 ) => Promise<Result>;
 
-export function formatRequestPath({
+function formatRequestPath({
   route,
   pathParameters = {},
 }: Pick<HttpRequest, 'route' | 'pathParameters'>): string {

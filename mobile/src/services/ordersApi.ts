@@ -68,8 +68,4 @@ export const ordersApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useListOrdersInfiniteQuery,
-  useGetOrderQuery,
-  useCancelOrderMutation,
-} = ordersApi;
+export const {useListOrdersInfiniteQuery, useGetOrderQuery} = ordersApi;

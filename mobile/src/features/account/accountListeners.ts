@@ -20,7 +20,7 @@ async function restoreSession({
   });
   const user = selectUser(getState());
   if (user && selectSettings(getState()).autoSignIn) {
-    sessionTokens.restoreSession();
+    sessionTokens.restoreSession(user.id);
     dispatch(sessionRestored(user));
   } else if (user) {
     dispatch(sessionExpired());

@@ -156,3 +156,15 @@ describe('sign-out', () => {
     );
   });
 });
+
+it('expires a stored account whose keychain token belongs to another account', async () => {
+  const app = await launchSignedInApp();
+  app.platform.storage.shouldFailWrites = true;
+  await app.runAction(signOut());
+  await app.signInAs('nikos');
+  await app.addProduct('tv');
+
+  const nextApp = await app.relaunchApp();
+  expect(selectUserId(nextApp.store.getState())).toBeUndefined();
+  expect(nextApp.getQuantities()).toEqual({});
+});

@@ -1,4 +1,5 @@
 import type {AlertOwner} from '../../services/alertsApi';
+import {findByProductId} from '../../utils/findByProductId';
 
 export interface SavedAlert {
   productId: string;
@@ -11,13 +12,6 @@ export interface SavedAlert {
 export type AlertEdit =
   | ({type: 'add'; owner: AlertOwner} & SavedAlert)
   | {type: 'remove'; owner: AlertOwner; productId: string};
-
-export function findByProductId<Item extends {productId: string}>(
-  items: readonly Item[],
-  productId: string,
-): Item | undefined {
-  return items.find(item => item.productId === productId);
-}
 
 /** Applies `edit` as the server does: an addition leaves an existing alert unchanged. */
 export function applyAlertEdit(

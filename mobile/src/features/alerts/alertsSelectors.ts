@@ -1,9 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {AlertOwner} from '../../services/alertsApi';
 import type {RootState} from '../../store';
+import {findByProductId} from '../../utils/findByProductId';
 import {selectExpiredAccount, selectUser} from '../account/accountSlice';
 import {selectIsDeviceTokenStale} from '../device/deviceSlice';
-import {findByProductId} from './alertEdits';
 import {applyPendingEdits} from './alertsSlice';
 
 /** Newest first. The alerts of an account whose session has expired are hidden. */

@@ -1,12 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PriceAlert} from '@voltagora/domain';
 import type {AlertOwner} from '../../services/alertsApi';
+import {findByProductId} from '../../utils/findByProductId';
 import {signedIn, signedOut} from '../account/accountSlice';
 import {deviceTokenReplaced} from '../device/deviceSlice';
 import {
   applyAlertEdit,
   createAdditions,
-  findByProductId,
   type AlertEdit,
   type SavedAlert,
 } from './alertEdits';

@@ -2,11 +2,12 @@ import {formatPrice, MAX_ALERT_COUNT} from '@voltagora/domain';
 import type {PricedProduct} from '../../catalogue/types';
 import {ERROR_MESSAGES} from '../../services/errorMessages';
 import type {AppThunk} from '../../store';
+import {findByProductId} from '../../utils/findByProductId';
 import {selectExpiredAccount} from '../account/accountSlice';
 import {registrationInvalidated} from '../device/deviceSlice';
 import {syncDeviceNow} from '../device/deviceThunks';
 import {selectIsOffline} from '../lifecycle/lifecycleSlice';
-import {findByProductId, type SavedAlert} from './alertEdits';
+import type {SavedAlert} from './alertEdits';
 import {
   selectAlertOwner,
   selectAlerts,

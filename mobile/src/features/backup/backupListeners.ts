@@ -10,7 +10,7 @@ import {
   favouritesReplaced,
 } from '../favourites/favouritesSlice';
 import {serverSyncRequested} from '../lifecycle/lifecycleSlice';
-import {runSilently} from '../notifications/runSilently';
+import {runSilently} from '../lifecycle/runSilently';
 import {settingsChanged} from '../settings/settingsSlice';
 import {
   selectDeviceFavourites,

@@ -189,9 +189,36 @@ describe('clearBasket', () => {
     await app.signInAs('eleni');
     app.injectFault('PUT /basket/lines/tv', FAULTS.slowResponse);
     await app.addProduct('tv');
+    await app.runAction(changeLineQty('tv', 2));
     await app.runAction(clearBasket());
     await advanceTime(REQUEST_TIMEOUT_MS);
     expect(app.getQuantities()).toEqual({});
+  });
+
+  it.each(['cable', 'tv'])(
+    'shows only the later %s after a write whose response was lost',
+    async productId => {
+      const app = await launchTestApp();
+      await app.signInAs('eleni');
+      app.injectFault('PUT /basket/lines/tv', FAULTS.lostResponse);
+      await app.addProduct('tv', 3);
+      await app.runAction(clearBasket());
+      await app.addProduct(productId);
+      expect((await app.relaunchApp()).getQuantities()).toEqual({
+        [productId]: 1,
+      });
+    },
+  );
+
+  it('shows a line from another device when the cleared edit was never sent', async () => {
+    const {app, account} = await launchWithAccountBasket({});
+    await app.signInAs('eleni');
+    await app.setConnection('offline');
+    await app.addProduct('tv');
+    await app.runAction(clearBasket());
+    account.writeLines(buildLines({tv: 2}));
+    await app.setConnection('wifi');
+    expect(app.getQuantities()).toEqual({tv: 2});
   });
 
   it('does not add a hidden quantity to a later guest line', async () => {

@@ -1,4 +1,5 @@
 import {mergeBasketLines, type BasketLine} from '@voltagora/domain';
+import {findByProductId} from '../../utils/findByProductId';
 
 /** `add` creates or overwrites a line. `update` is dropped when the line no longer exists. */
 export type LineEdit =
@@ -9,13 +10,6 @@ export type BasketEdit = LineEdit | {type: 'merge'; lines: BasketLine[]};
 /** An edit that the server has not acknowledged. The `id` of a merge is its idempotency key. */
 export type PendingEdit = BasketEdit & {id: string};
 
-export function findLine<Line extends {productId: string}>(
-  lines: readonly Line[],
-  productId: string,
-): Line | undefined {
-  return lines.find(line => line.productId === productId);
-}
-
 /** Returns the lines that the server would hold after applying `edit` to `lines`. */
 export function applyEdit(lines: BasketLine[], edit: BasketEdit): BasketLine[] {
   if (edit.type === 'merge') {
@@ -25,7 +19,7 @@ export function applyEdit(lines: BasketLine[], edit: BasketEdit): BasketLine[] {
     return lines.filter(line => line.productId !== edit.productId);
   }
   const {productId, qty, priceAtAddCents} = edit;
-  return edit.type === 'add' && !findLine(lines, productId)
+  return edit.type === 'add' && !findByProductId(lines, productId)
     ? [...lines, {productId, qty, priceAtAddCents}]
     : lines.map(line =>
         line.productId === productId ? {...line, qty, priceAtAddCents} : line,
@@ -34,7 +28,7 @@ export function applyEdit(lines: BasketLine[], edit: BasketEdit): BasketLine[] {
 
 export function affectsProduct(edit: BasketEdit, productId: string): boolean {
   return edit.type === 'merge'
-    ? findLine(edit.lines, productId) !== undefined
+    ? findByProductId(edit.lines, productId) !== undefined
     : edit.productId === productId;
 }
 

@@ -21,6 +21,7 @@ import {
   accountLineEdited,
   basketSyncRequested,
   editRejected,
+  editSent,
   guestLinesTransferred,
 } from './basketSlice';
 
@@ -49,6 +50,7 @@ function sendEditRequest(edit: PendingEdit): AppThunk<Promise<Basket>> {
 // Rejects, and leaves `edit` queued, unless the server applies it or can never apply it.
 function sendEdit(edit: PendingEdit): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {toasts}) => {
+    dispatch(editSent(edit));
     try {
       const basket = await dispatch(sendEditRequest(edit));
       dispatch(accountBasketReceived({basket, editId: edit.id}));

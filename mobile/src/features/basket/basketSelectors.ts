@@ -1,10 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {mergeBasketLines} from '@voltagora/domain';
 import type {RootState} from '../../store';
+import {findByProductId} from '../../utils/findByProductId';
 import {selectUserId} from '../account/accountSlice';
 import {selectSettings} from '../settings/settingsSlice';
-import {findLine} from './basketEdits';
-import {calculateAccountLines} from './basketSlice';
+import {calculateAccountLines} from './basketState';
 
 export function selectOwnsAccountBasket(state: RootState): boolean {
   return state.basket.userId === selectUserId(state);
@@ -36,10 +36,5 @@ export function selectBasketItemCount(state: RootState): number {
 
 /** Returns 0 for a product that is not in the basket. */
 export function selectBasketQty(state: RootState, productId: string): number {
-  return findLine(selectBasketLines(state), productId)?.qty ?? 0;
-}
-
-/** Returns whether a sign-out would discard edits. It keeps an unsent merge, as guest lines. */
-export function selectHasUnsentEdits(state: RootState): boolean {
-  return state.basket.pendingEdits.some(edit => edit.type !== 'merge');
+  return findByProductId(selectBasketLines(state), productId)?.qty ?? 0;
 }

@@ -9,95 +9,23 @@ import {
   type Basket,
   type BasketLine,
 } from '@voltagora/domain';
+import {findByProductId} from '../../utils/findByProductId';
 import {isSessionStart, signedOut} from '../account/accountSlice';
 import {orderPlaced} from '../orders/ordersSlice';
 import {
-  affectsProduct,
   applyEdit,
   enqueueEdit,
-  findLine,
   type LineEdit,
   type PendingEdit,
 } from './basketEdits';
-
-interface GuestLine extends BasketLine {
-  /** The idempotency key of a merge of this line that a sign-out interrupted. */
-  mergeKey?: string;
-}
-
-export interface BasketState {
-  /** Lines that exist only on this device. */
-  guestLines: GuestLine[];
-  /** The account that owns every field below. */
-  userId: string | null;
-  /** The server's lines in its latest response, which had `accountUpdatedAt`. */
-  accountLines: Basket['lines'];
-  accountUpdatedAt: string | null;
-  /** Oldest first. */
-  pendingEdits: PendingEdit[];
-  /** Account lines no newer than this are hidden on this device. */
-  clearedAt: string | null;
-  /** The first edit that Clear basket dropped; its request may have been in flight. */
-  clearedEditId: string | null;
-}
-
-const initialState: BasketState = {
-  guestLines: [],
-  userId: null,
-  accountLines: [],
-  accountUpdatedAt: null,
-  pendingEdits: [],
-  clearedAt: null,
-  clearedEditId: null,
-};
-
-/** Returns the account's visible lines as they will be once the pending edits are sent. */
-export function calculateAccountLines({
-  accountLines,
-  clearedAt,
-  pendingEdits,
-}: BasketState): BasketLine[] {
-  return pendingEdits.reduce<BasketLine[]>(
-    applyEdit,
-    accountLines.filter(
-      line =>
-        clearedAt === null ||
-        Date.parse(line.updatedAt) > Date.parse(clearedAt),
-    ),
-  );
-}
-
-// Unacknowledged merges return to the guest lines with their keys, so they are neither lost nor added twice.
-function replaceAccount(
-  state: BasketState,
-  userId: string | null,
-): BasketState {
-  const lines: GuestLine[] = [
-    ...state.pendingEdits.flatMap(edit =>
-      edit.type === 'merge'
-        ? edit.lines.map(line => ({...line, mergeKey: edit.id}))
-        : [],
-    ),
-    ...state.guestLines,
-  ];
-  const guestLines = mergeBasketLines([], lines).map(line => ({
-    ...line,
-    mergeKey: findLine(lines, line.productId)?.mergeKey,
-  }));
-  return {...initialState, userId, guestLines};
-}
-
-function enqueueRemoval(
-  state: BasketState,
-  productId: string,
-  causeId: string,
-): void {
-  state.pendingEdits = enqueueEdit(state.pendingEdits, {
-    type: 'remove',
-    productId,
-    id: `${causeId}:${productId}`,
-  });
-}
+import {
+  calculateAccountLines,
+  enqueueRemoval,
+  hasPendingEdit,
+  hideClearedWrites,
+  initialState,
+  replaceAccount,
+} from './basketState';
 
 export const basketSlice = createSlice({
   name: 'basket',
@@ -127,8 +55,8 @@ export const basketSlice = createSlice({
         linesByKey.set(mergeKey, [...(linesByKey.get(mergeKey) ?? []), line]);
         // The server would otherwise add the quantity of a line that Clear basket hides.
         if (
-          findLine(state.accountLines, line.productId) &&
-          !findLine(visibleLines, line.productId)
+          findByProductId(state.accountLines, line.productId) &&
+          !findByProductId(visibleLines, line.productId)
         ) {
           enqueueRemoval(state, line.productId, idempotencyKey);
         }
@@ -137,6 +65,15 @@ export const basketSlice = createSlice({
         state.pendingEdits.push({type: 'merge', id, lines}),
       );
       state.guestLines = [];
+    },
+    editSent(state, {payload: edit}: PayloadAction<PendingEdit>) {
+      const lines = edit.type === 'merge' ? edit.lines : [edit];
+      state.unacknowledgedIds = [
+        ...new Set([
+          ...state.unacknowledgedIds,
+          ...lines.map(line => line.productId),
+        ]),
+      ];
     },
     /** `editId` names the edit that `basket` is the response to. */
     accountBasketReceived(
@@ -147,10 +84,9 @@ export const basketSlice = createSlice({
     ) {
       state.accountLines = basket.lines;
       state.accountUpdatedAt = basket.updatedAt;
+      hideClearedWrites(state);
+      state.unacknowledgedIds = [];
       state.pendingEdits = state.pendingEdits.filter(({id}) => id !== editId);
-      if (editId === state.clearedEditId) {
-        state.clearedAt = basket.updatedAt;
-      }
     },
     editRejected(state, {payload: editId}: PayloadAction<string>) {
       const edit = state.pendingEdits.find(({id}) => id === editId);
@@ -164,7 +100,7 @@ export const basketSlice = createSlice({
     },
     accountLinesCleared(state) {
       state.clearedAt = state.accountUpdatedAt;
-      state.clearedEditId = state.pendingEdits[0]?.id ?? state.clearedEditId;
+      state.clearedIds = state.unacknowledgedIds;
       state.pendingEdits = [];
     },
   },
@@ -173,14 +109,12 @@ export const basketSlice = createSlice({
       .addCase(signedOut, state => replaceAccount(state, null))
       .addCase(orderPlaced, (state, {payload: order}) => {
         const isRetained = (line: BasketLine): boolean =>
-          !findLine(order.lines, line.productId);
+          !findByProductId(order.lines, line.productId);
         state.guestLines = state.guestLines.filter(isRetained);
         state.accountLines = state.accountLines.filter(isRetained);
         // The server removed the ordered lines, but an edit that arrives later would restore them.
         for (const {productId} of order.lines) {
-          if (
-            state.pendingEdits.some(edit => affectsProduct(edit, productId))
-          ) {
+          if (hasPendingEdit(state, productId)) {
             enqueueRemoval(state, productId, order.id);
           }
         }
@@ -194,6 +128,7 @@ export const {
   guestLineEdited,
   accountLineEdited,
   guestLinesTransferred,
+  editSent,
   accountBasketReceived,
   editRejected,
   guestLinesCleared,

@@ -9,9 +9,10 @@ import type {PricedProduct} from '../../catalogue/types';
 import {ERROR_MESSAGES} from '../../services/errorMessages';
 import type {Toast} from '../../services/toasts';
 import type {AppThunk} from '../../store';
+import {findByProductId} from '../../utils/findByProductId';
 import {formatCount} from '../../utils/formatting';
 import {routeRequested} from '../lifecycle/lifecycleSlice';
-import {findLine, type LineEdit} from './basketEdits';
+import type {LineEdit} from './basketEdits';
 import {
   countItems,
   selectAccountLines,
@@ -33,9 +34,10 @@ function editLine(edit: LineEdit): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const isAccountLine =
-      findLine(selectAccountLines(state), edit.productId) !== undefined ||
+      findByProductId(selectAccountLines(state), edit.productId) !==
+        undefined ||
       (selectIsBasketSynced(state) &&
-        !findLine(state.basket.guestLines, edit.productId));
+        !findByProductId(state.basket.guestLines, edit.productId));
     dispatch(isAccountLine ? accountLineEdited(edit) : guestLineEdited(edit));
   };
 }
@@ -150,7 +152,7 @@ export function addOrderToBasket({lines}: Order): AppThunk<Promise<void>> {
 
 export function changeLineQty(productId: string, qty: number): AppThunk {
   return (dispatch, getState) => {
-    const line = findLine(selectBasketLines(getState()), productId);
+    const line = findByProductId(selectBasketLines(getState()), productId);
     if (line) {
       dispatch(editLine({...line, type: 'update', qty}));
     }

@@ -11,8 +11,8 @@ import {hasErrorCode} from '../../services/apiError';
 import {UNTRACKED} from '../../services/baseApi';
 import {ordersApi} from '../../services/ordersApi';
 import type {AppThunk} from '../../store';
+import {findByProductId} from '../../utils/findByProductId';
 import {selectUserId} from '../account/accountSlice';
-import {findLine} from '../basket/basketEdits';
 import {selectBasketLines} from '../basket/basketSelectors';
 import {routeRequested} from '../lifecycle/lifecycleSlice';
 import {orderPlaced} from '../orders/ordersSlice';
@@ -30,7 +30,9 @@ type QtyLines = readonly {productId: string; qty: number}[];
 function hasSameQuantities(first: QtyLines, second: QtyLines): boolean {
   return (
     first.length === second.length &&
-    first.every(line => findLine(second, line.productId)?.qty === line.qty)
+    first.every(
+      line => findByProductId(second, line.productId)?.qty === line.qty,
+    )
   );
 }
 

@@ -1,5 +1,6 @@
 import type {StartListening} from '../../store';
 import {selectSettings} from '../settings/settingsSlice';
+import {refreshConnectionType} from './connectionThunks';
 import {
   selectConnectionType,
   selectIsForeground,
@@ -20,7 +21,8 @@ export function addLifecycleListeners(startListening: StartListening): void {
   listenForChange(
     startListening,
     selectIsForeground,
-    (isForeground, {extra}) => isForeground || extra.flushState(),
+    (isForeground, {dispatch, extra}) =>
+      isForeground ? dispatch(refreshConnectionType()) : extra.flushState(),
   );
 
   startListening({

@@ -15,7 +15,7 @@ import {
   openMessage,
   receiveMessages,
 } from './notificationsThunks';
-import {runSilently} from './runSilently';
+import {runSilently} from '../lifecycle/runSilently';
 
 function selectShouldConnect(state: RootState): boolean {
   return (

@@ -14,7 +14,7 @@ import {
   messagesReceived,
   permissionChecked,
 } from './notificationsSlice';
-import {runSilently} from './runSilently';
+import {runSilently} from '../lifecycle/runSilently';
 
 const {fetchMessages, acknowledgeMessages} = deviceApi.endpoints;
 

@@ -1,6 +1,6 @@
 import type {StartListening} from '../../store';
 import {serverSyncRequested} from '../lifecycle/lifecycleSlice';
-import {runSilently} from '../notifications/runSilently';
+import {runSilently} from '../lifecycle/runSilently';
 import {fetchRetailer} from './retailerThunks';
 
 export function addRetailerListeners(startListening: StartListening): void {

@@ -2,8 +2,6 @@ import type * as NativeFileSystem from '@dr.pogodin/react-native-fs';
 import type {DownloadRequest} from '../storagePorts';
 
 const PROGRESS_INTERVAL_MS = 100;
-// Android applies no read timeout after a redirect.
-const IDLE_TIMEOUT_MS = 20_000;
 
 type Downloader = Pick<
   typeof NativeFileSystem,
@@ -26,20 +24,10 @@ export async function downloadToFile(
   const handleAbort = (): void => interruptDownload('aborted');
   let isSettled = false;
   let totalBytes: number | null = null;
-  let idleTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function restartIdleTimer(): void {
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(
-      () => interruptDownload(`idle for ${IDLE_TIMEOUT_MS} ms`),
-      IDLE_TIMEOUT_MS,
-    );
-  }
 
   function reportProgress(receivedBytes: number, contentLength: number): void {
     if (!isSettled) {
       totalBytes = contentLength > 0 ? contentLength : null;
-      restartIdleTimer();
       onProgress(receivedBytes, totalBytes);
     }
   }
@@ -55,7 +43,6 @@ export async function downloadToFile(
     resumable: () => interruptDownload('interrupted'),
   });
   signal.addEventListener('abort', handleAbort);
-  restartIdleTimer();
   try {
     const {statusCode, bytesWritten} = await Promise.race([
       job.promise,
@@ -72,7 +59,6 @@ export async function downloadToFile(
     throw error;
   } finally {
     isSettled = true;
-    clearTimeout(idleTimer);
     signal.removeEventListener('abort', handleAbort);
   }
 }

@@ -10,8 +10,9 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
     reachabilityTest: async ({status}) => status === 204 || status >= 500,
   });
   return {
+    // NetInfo.fetch would return the state of the last event.
     getConnectionType: async () =>
-      convertToConnectionType(await NetInfo.fetch()),
+      convertToConnectionType(await NetInfo.refresh()),
     subscribe(listener) {
       let previousType: ConnectionType | undefined;
       return NetInfo.addEventListener(state => {
