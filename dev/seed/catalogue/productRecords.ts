@@ -1,5 +1,5 @@
 import type {Product} from '@voltagora/domain';
-import type {ProductRecord} from '../../../server/src/modules/products/upsertProducts';
+import type {ProductRecord} from '../../../server/src/modules/products/productEdits';
 import {subtractDays} from '../../../server/src/time';
 import {KNOWN_PRODUCTS} from '../knownProducts';
 import {getDatasheetUrl, getImageUrl} from '../media/mediaUrls';

@@ -3,10 +3,8 @@ import {generateId} from '../db/ids';
 import {writeCatalogue} from '../modules/catalogue/writeCatalogue';
 import {ensureCategoryPaths} from '../modules/categories/paths';
 import {NEW_PRODUCT_DEFAULTS} from '../modules/products/service';
-import {
-  upsertProducts,
-  type ProductRecord,
-} from '../modules/products/upsertProducts';
+import type {ProductRecord} from '../modules/products/productEdits';
+import {upsertProducts} from '../modules/products/upsertProducts';
 
 /** Returns an orderable product that costs €100.00 unless `overrides` says otherwise. */
 export function buildProduct(

@@ -14,7 +14,7 @@ import {
 } from '../../testing/orderFixtures';
 import {saveProduct, saveProducts} from '../../testing/productFixtures';
 import {startServerForFile} from '../../testing/serverLifecycle';
-import type {ProductRecord} from '../products/upsertProducts';
+import type {ProductRecord} from '../products/productEdits';
 
 const server = await startServerForFile();
 let customer: TestCustomer;

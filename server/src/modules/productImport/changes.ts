@@ -1,8 +1,6 @@
-import {isDeepStrictEqual} from 'node:util';
 import {convertCentsToEuros, euroPriceSchema} from '@voltagora/domain';
 import {z} from 'zod';
-import type {ProductRow} from '../products/tables';
-import type {ProductRecord} from '../products/upsertProducts';
+import type {ProductEdit} from '../products/productEdits';
 
 export const MAX_REPORTED_CHANGE_COUNT = 1000;
 
@@ -18,25 +16,17 @@ export const productChangeSchema = z.object({
 });
 export type ProductChange = z.output<typeof productChangeSchema>;
 
-/** Returns null when `record` equals the `stored` product. */
 export function describeChange(
   row: number,
-  record: ProductRecord,
-  stored: ProductRow | undefined,
-): ProductChange | null {
-  const fields = (Object.keys(record) as (keyof ProductRecord)[]).filter(
-    field => stored && !isDeepStrictEqual(record[field], stored[field]),
-  );
-  if (stored && fields.length === 0) {
-    return null;
-  }
+  {record, stored, changedFields}: ProductEdit,
+): ProductChange {
   return {
     row,
     code: record.code,
     name: record.name,
     previousPrice: stored ? convertCentsToEuros(stored.priceCents) : null,
     price: convertCentsToEuros(record.priceCents),
-    fields: fields.map(field => field.replace(/Cents$/, '')),
+    fields: changedFields.map(field => field.replace(/Cents$/, '')),
   };
 }
 

@@ -1,6 +1,7 @@
 import {hash} from 'node:crypto';
 import {setImmediate} from 'node:timers/promises';
 import {MAX_SPEC_COUNT, normalizeProductCode} from '@voltagora/domain';
+import {sql} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {Transaction} from '../../db/database';
 import {generateId} from '../../db/ids';
@@ -17,14 +18,19 @@ import {hasTooManySpecs, matchSpecColumns} from './specColumns';
 
 const NEW_PRODUCT_FIELDS = ['name', 'categoryPath', 'priceCents'] as const;
 
-type StoredProduct = Pick<ProductRow, 'id' | 'isDeleted' | 'specs'>;
+type ProductSummary = Pick<ProductRow, 'id' | 'isDeleted' | 'specs'>;
 
 /** Reads only what the plan needs, which takes a fraction of the time of whole rows. */
-async function findStoredProducts(
+async function findProductSummaries(
   tx: Transaction,
+  {specColumns}: ImportPlan,
   codes: readonly string[],
-): Promise<Map<string, StoredProduct>> {
-  const {id, codeKey, isDeleted, specs} = products;
+): Promise<Map<string, ProductSummary>> {
+  const {id, codeKey, isDeleted} = products;
+  const specs =
+    specColumns.keysByField.size > 0
+      ? products.specs
+      : sql<ProductRow['specs']>`'{}'::json`;
   const rows = await tx
     .select({id, codeKey, isDeleted, specs})
     .from(products)
@@ -35,7 +41,7 @@ async function findStoredProducts(
 function planProduct(
   plan: ImportPlan,
   {row, values, errors}: ParsedRow<ProductValues>,
-  stored: StoredProduct | undefined,
+  stored: ProductSummary | undefined,
 ): PlannedProduct {
   const {code = '', barcodes, relatedCodes, alternativeCodes} = values;
   const live = stored?.isDeleted ? undefined : stored;
@@ -109,8 +115,9 @@ async function rejectUnknownLinks(
         ),
       )
       .filter(({key}) => !plan.linkedIdsByCodeKey.has(key));
-    const storedRows = await findStoredProducts(
+    const storedRows = await findProductSummaries(
       tx,
+      plan,
       externalLinks.map(({code}) => code),
     );
     for (const {product, field, code, key} of externalLinks) {
@@ -142,8 +149,9 @@ export async function planImport(
   const repeatedProducts = new Set<PlannedProduct>();
   for await (const batch of table.batches) {
     const rows = decodeBatch(batch);
-    const storedRows = await findStoredProducts(
+    const storedRows = await findProductSummaries(
       tx,
+      plan,
       rows.flatMap(({values}) => values.code ?? []),
     );
     plan.batches.push({

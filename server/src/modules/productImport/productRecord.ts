@@ -3,8 +3,8 @@ import {isDeepStrictEqual} from 'node:util';
 import {normalizeBarcode, normalizeProductCode} from '@voltagora/domain';
 import {toStoredUrl} from '../media/urls';
 import {NEW_PRODUCT_DEFAULTS} from '../products/service';
-import type {ProductRow} from '../products/tables';
-import type {ProductRecord} from '../products/upsertProducts';
+import type {StoredProduct} from '../products/storedProducts';
+import type {ProductRecord} from '../products/productEdits';
 import type {ProductValues} from './columns';
 import type {ImportPlan, LinkField, PlannedProduct} from './ImportPlan';
 import {mergeSpecs, mergeText} from './specColumns';
@@ -72,7 +72,7 @@ export function buildProductRecord(
   sources: RecordSources,
   product: PlannedProduct,
   values: Partial<ProductValues>,
-  stored: ProductRow | undefined,
+  stored: StoredProduct | undefined,
 ): ProductRecord {
   const {plan, publicUrl, categoryIdsByPath} = sources;
   const base = stored ?? NEW_PRODUCT_DEFAULTS;

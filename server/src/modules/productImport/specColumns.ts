@@ -108,6 +108,9 @@ export function mergeSpecs(
   storedSpecs: Specs,
   values: Partial<ProductValues>,
 ): Specs {
+  if (keysByField.size === 0) {
+    return storedSpecs;
+  }
   const specs: Specs = {};
   const mergedFields = new Set<string | undefined>();
   for (const [key, storedValue] of Object.entries(storedSpecs)) {

@@ -1,4 +1,4 @@
-import {normalizeBarcode, normalizeProductCode} from '@voltagora/domain';
+import {normalizeBarcode} from '@voltagora/domain';
 import {and, eq, not, sql} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {QueryExecutor} from '../../db/database';
@@ -42,22 +42,6 @@ export async function findPricedProducts(
 ): Promise<Map<string, PricedProduct>> {
   const rows = await getPricingQuery(executor).execute({ids, now});
   return new Map(rows.map(row => [row.id, row]));
-}
-
-/** Returns the rows of `codes`, tombstones included, keyed by `normalizeProductCode`. */
-export async function findProductsByCodes(
-  executor: QueryExecutor,
-  codes: readonly string[],
-): Promise<Map<string, ProductRow>> {
-  const rowsByCodeKey = new Map<string, ProductRow>();
-  for (const batch of splitIntoBatches(codes)) {
-    const rows = await executor
-      .select()
-      .from(products)
-      .where(isAnyOf(products.codeKey, batch.map(normalizeProductCode)));
-    rows.forEach(row => rowsByCodeKey.set(row.codeKey, row));
-  }
-  return rowsByCodeKey;
 }
 
 /** Returns the id of the product that has each of `barcodes`, keyed by `normalizeBarcode`. */

@@ -17,14 +17,13 @@ import {deleteRow, deleteRows} from '../catalogue/deleteRows';
 import type {CatalogueWrite} from '../catalogue/writeCatalogue';
 import {findCategory} from '../categories/service';
 import {webOffers} from '../offers/tables';
+import {releaseBarcodes} from './barcodes';
 import {getProduct} from './lookup';
-import {findBarcodeOwners, findProductsByCodes} from './queries';
-import {products, type ProductRow} from './tables';
-import {
-  releaseBarcodes,
-  upsertProducts,
-  type ProductRecord,
-} from './upsertProducts';
+import type {ProductRecord} from './productEdits';
+import {findBarcodeOwners} from './queries';
+import {findStoredProducts, type StoredProduct} from './storedProducts';
+import {products} from './tables';
+import {upsertProducts} from './upsertProducts';
 
 export type ProductInput = Omit<ProductRecord, 'id' | 'createdAt'>;
 type RequiredField = 'code' | 'name' | 'categoryId' | 'priceCents';
@@ -46,10 +45,9 @@ export const NEW_PRODUCT_DEFAULTS: Omit<ProductInput, RequiredField> = {
 async function findCodeOwner(
   tx: Transaction,
   code: string,
-): Promise<ProductRow | undefined> {
-  return (await findProductsByCodes(tx, [code])).get(
-    normalizeProductCode(code),
-  );
+): Promise<StoredProduct | undefined> {
+  const codeKey = normalizeProductCode(code);
+  return (await findStoredProducts(tx, 'codeKey', [codeKey])).get(codeKey);
 }
 
 /** A link to a deleted product is valid: phones hide it, and it returns with the product. */
