@@ -1,6 +1,7 @@
 import './BarcodeCamera.css';
 import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import type {BarcodeCameraProps} from '../../../mobile/src/platform';
+import {BARCODE_EVENT_TYPE} from '../device/DeviceControls';
 import {useDeviceState} from '../device/deviceStore';
 
 const FRAME_INTERVAL_MS = 40;
@@ -64,6 +65,7 @@ export function BarcodeCamera({
     const timer = setInterval(() => {
       const value = injectedFrames.pop();
       if (value !== undefined) {
+        window.dispatchEvent(new Event(BARCODE_EVENT_TYPE));
         reportBarcode(value);
       }
     }, FRAME_INTERVAL_MS);

@@ -1,5 +1,8 @@
 import type {DeviceState, DeviceStatePatch, LaunchRequest} from './deviceState';
 
+/** Dispatched on `window` when the camera reports an injected barcode, so that a scan can be timed. */
+export const BARCODE_EVENT_TYPE = 'barcode';
+
 /** The simulated phone, as the control panel and the browser tests operate it. */
 export interface DeviceControls {
   getState(): DeviceState;
