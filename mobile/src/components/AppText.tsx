@@ -1,8 +1,13 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {PixelRatio, StyleSheet, Text, type TextProps} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {TEXT_VARIANTS, type ColorToken, type TextVariant} from '../theme';
+import {
+  MAX_FONT_SCALES,
+  TEXT_VARIANTS,
+  type ColorToken,
+  type TextVariant,
+} from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -10,16 +15,26 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
+// A multi-line limit grows with the font scale, so large text is not truncated earlier.
+function scaleLineLimit(lineCount: number): number {
+  return lineCount > 1
+    ? Math.round(lineCount * Math.max(1, PixelRatio.getFontScale()))
+    : lineCount;
+}
+
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
   align,
   style,
+  numberOfLines,
   ...textProps
 }: AppTextProps): ReactNode {
   const {colors} = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      numberOfLines={numberOfLines && scaleLineLimit(numberOfLines)}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import {useIsStacked} from '../hooks/useColumnCount';
 import {RADII, TONES, type Tone} from '../theme';
 import {LiveText} from './AppText';
 import type {ButtonAction} from './Button';
@@ -23,17 +24,21 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const {colors} = useTheme();
+  const isStacked = useIsStacked();
   const {foreground, background} = TONES[tone];
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <LiveText
-        variant="captionStrong"
-        color={foreground}
-        style={styles.message}>
-        {message}
-      </LiveText>
-      {action && <TextButton {...action} color="textPrimary" />}
+      <View
+        style={[styles.content, isStacked ? styles.stacked : styles.inline]}>
+        <LiveText
+          variant="captionStrong"
+          color={foreground}
+          style={styles.message}>
+          {message}
+        </LiveText>
+        {action && <TextButton {...action} color="textPrimary" />}
+      </View>
     </View>
   );
 }
@@ -46,5 +51,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADII.input,
   },
-  message: {flex: 1, paddingVertical: 9},
+  content: {flex: 1},
+  inline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  stacked: {alignItems: 'flex-start'},
+  message: {flexShrink: 1, paddingVertical: 9},
 });

@@ -76,7 +76,7 @@ export function ChipRow({children}: {children: ReactNode}): ReactNode {
 const styles = StyleSheet.create({
   touchTarget: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: 280,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   chip: {
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderWidth: 1,
     borderRadius: RADII.chip,
   },

@@ -1,5 +1,6 @@
 import {Children, Fragment, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsStacked} from '../hooks/useColumnCount';
 import type {Tone} from '../theme';
 import {AppText} from './AppText';
 import {Card, Divider} from './Card';
@@ -29,6 +30,12 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isStacked = useIsStacked();
+  const valueText = value ? (
+    <AppText variant="captionStrong" color="textSecondary">
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -43,12 +50,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isStacked && valueText}
       </View>
-      {value ? (
-        <AppText variant="captionStrong" color="textSecondary">
-          {value}
-        </AppText>
-      ) : null}
+      {!isStacked && valueText}
     </>
   );
   return touchableProps.onPress ? (

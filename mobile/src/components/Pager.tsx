@@ -1,12 +1,5 @@
 import {Children, useState, type ReactNode} from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/ThemeContext';
 import {PAGE_MARGIN, type ColorToken} from '../theme';
@@ -14,18 +7,24 @@ import {PAGE_MARGIN, type ColorToken} from '../theme';
 interface PagerProps {
   children: ReactNode;
   dotColor: ColorToken;
-  style?: StyleProp<ViewStyle>;
+  /** The share of the window's width that a page and its margins take. */
+  widthFraction?: number;
 }
 
 /** Swipeable pages that span a ScreenScrollView, with position dots over their lower edge. */
-export function Pager({children, dotColor, style}: PagerProps): ReactNode {
+export function Pager({
+  children,
+  dotColor,
+  widthFraction = 1,
+}: PagerProps): ReactNode {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const pageWidth = useWindowDimensions().width - insets.left - insets.right;
+  const pageWidth =
+    (useWindowDimensions().width - insets.left - insets.right) * widthFraction;
   const [activeIndex, setActiveIndex] = useState(0);
   const pages = Children.toArray(children);
   return (
-    <View style={[styles.pager, style]}>
+    <View style={styles.pager}>
       <ScrollView
         horizontal
         pagingEnabled

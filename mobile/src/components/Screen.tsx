@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/ThemeContext';
 import {BLOCK_GAP, PAGE_MARGIN} from '../theme';
+import {widthStyles} from './widthStyles';
 
 interface ScreenProps {
   children: ReactNode;
@@ -42,7 +43,9 @@ export function Screen({children, footer}: ScreenProps): ReactNode {
               paddingBottom: Math.max(bottomInset, BLOCK_GAP),
             },
           ]}>
-          {footer}
+          <View style={[widthStyles.readable, styles.footerContent]}>
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -59,19 +62,19 @@ export function ScreenScrollView({
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...scrollViewProps}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[
+        widthStyles.readable,
+        styles.content,
+        contentContainerStyle,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  footer: {
-    gap: 8,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingTop: BLOCK_GAP,
-    borderTopWidth: 1,
-  },
+  footer: {paddingTop: BLOCK_GAP, borderTopWidth: 1},
+  footerContent: {gap: 8, paddingHorizontal: PAGE_MARGIN},
   content: {
     flexGrow: 1,
     gap: BLOCK_GAP,

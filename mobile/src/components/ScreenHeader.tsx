@@ -5,6 +5,9 @@ import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
+// A longer title uses a smaller style, two lines of which fit the height of the buttons.
+const MAX_SHORT_TITLE_LENGTH = 20;
+
 interface ScreenHeaderProps {
   /** A string becomes the heading; an element, such as a search field, takes its space. */
   title?: ReactNode;
@@ -37,8 +40,8 @@ export function ScreenHeader({
         {typeof title === 'string' ? (
           <AppText
             role="heading"
-            variant="title"
-            numberOfLines={1}
+            variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'price' : 'title'}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>

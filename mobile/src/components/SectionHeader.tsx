@@ -18,19 +18,30 @@ export function SectionHeader({
   const {colors} = useTheme();
   return (
     <View style={[styles.header, style]}>
-      <View style={[styles.accentBar, {backgroundColor: colors.accent}]} />
-      <AppText role="heading" variant="section" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.heading}>
+        <View style={[styles.accentBar, {backgroundColor: colors.accent}]} />
+        <AppText role="heading" variant="section" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
       {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 8},
+  header: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  heading: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
   accentBar: {width: 4, height: 16, borderRadius: 2},
-  title: {flex: 1},
+  title: {flexShrink: 1},
   // The 44-point touch target overlaps the gaps around the header.
   action: {marginVertical: -8},
 });

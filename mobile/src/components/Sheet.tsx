@@ -18,6 +18,7 @@ import {
 } from '../theme';
 import {AppText} from './AppText';
 import {Overlay} from './Overlay';
+import {widthStyles} from './widthStyles';
 
 const DISMISS_DISTANCE = 96;
 const TIMING = {duration: MOTION_DURATION_MS};
@@ -59,6 +60,7 @@ function SheetPanel({
   return (
     <Animated.View
       style={[
+        widthStyles.readable,
         styles.panel,
         {
           backgroundColor: colors.surface,
@@ -104,10 +106,7 @@ export function Sheet(props: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   panel: {
-    width: '100%',
-    maxWidth: 640,
     maxHeight: '92%',
-    alignSelf: 'center',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },

@@ -16,3 +16,8 @@ export function useColumnCount(): number {
 export function useWideColumnCount(): number {
   return Math.max(1, Math.floor(useColumnCount() / 2));
 }
+
+/** Returns whether text is so large for the window that the parts of a row must stack. */
+export function useIsStacked(): boolean {
+  return useColumnCount() === 1;
+}

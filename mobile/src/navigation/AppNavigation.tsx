@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {shallowEqual} from 'react-redux';
+import {useServices} from '../context/ServicesContext';
 import {useTheme} from '../context/ThemeContext';
 import {
   routeOpened,
@@ -36,6 +37,7 @@ function createRouteAction(
 /** Hosts the navigators, and opens the routes that deep links and features request. */
 export function AppNavigation(): ReactNode {
   const {colors, isDark} = useTheme();
+  const {toasts} = useServices();
   const dispatch = useAppDispatch();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
@@ -51,6 +53,14 @@ export function AppNavigation(): ReactNode {
     }
   }, [dispatch, isReady, navigationRef, requestedRoute]);
 
+  // An action such as View basket or Undo belongs to the screen that offered it. Errors stay.
+  function dismissActionToast(): void {
+    const toast = toasts.getCurrentToast();
+    if (toast?.action && toast.type !== 'error') {
+      toasts.dismissToast(toast);
+    }
+  }
+
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -65,6 +75,7 @@ export function AppNavigation(): ReactNode {
       ref={navigationRef}
       theme={theme}
       documentTitle={{enabled: false}}
+      onStateChange={dismissActionToast}
       onReady={() => setIsReady(true)}>
       <RootNavigator />
     </NavigationContainer>

@@ -32,3 +32,10 @@ export const TEXT_VARIANTS = {
   },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Large styles grow less than body text, as in the system's own apps, and stay the largest at 200%. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.55,
+  section: 1.7,
+};

@@ -32,6 +32,7 @@ function AmountRow({label, amountCents}: AmountRowProps): ReactNode {
       <AppText color="textSecondary">{label}</AppText>
       <AppText
         variant="bodyStrong"
+        style={styles.amount}
         color={amountCents === 0 ? 'successText' : 'textPrimary'}>
         {amountCents === 0 ? 'Free' : formatPrice(amountCents)}
       </AppText>
@@ -48,10 +49,7 @@ function TotalRow({label, amountCents}: AmountRowProps): ReactNode {
           VAT included
         </AppText>
       </View>
-      <LiveText
-        variant="display"
-        color="primaryText"
-        maxFontSizeMultiplier={1.4}>
+      <LiveText variant="display" color="primaryText" style={styles.amount}>
         {formatPrice(amountCents)}
       </LiveText>
     </AmountGroup>
@@ -84,8 +82,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 12,
   },
   totalLabel: {flexShrink: 1},
+  amount: {marginLeft: 'auto'},
 });

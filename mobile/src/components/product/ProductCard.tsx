@@ -1,6 +1,7 @@
 import {memo, type ReactNode} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {PricedProduct} from '../../catalogue/types';
+import {useTheme} from '../../context/ThemeContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {RADII} from '../../theme';
 import {Card} from '../Card';
@@ -24,6 +25,7 @@ export const ProductCard = memo(function ProductCardView({
   product,
   style,
 }: ProductCardProps): ReactNode {
+  const {colors} = useTheme();
   const navigation = useAppNavigation();
   return (
     <Card padding={0} style={style}>
@@ -37,6 +39,9 @@ export const ProductCard = memo(function ProductCardView({
         <DiscountBadge price={product.effectivePrice} style={styles.discount} />
         <ProductSummary product={product} />
       </Touchable>
+      <View
+        style={[styles.favouriteBackdrop, {backgroundColor: colors.onPrimary}]}
+      />
       <FavouriteButton
         product={product}
         placement="image"
@@ -65,5 +70,15 @@ const styles = StyleSheet.create({
   image: {height: IMAGE_HEIGHT, marginHorizontal: -4},
   skeleton: {gap: 9},
   discount: {position: 'absolute', top: 14, left: 14},
-  favourite: {position: 'absolute', top: 3, right: 3},
+  favourite: {position: 'absolute', top: 5, right: 5},
+  // Keeps the heart legible over any picture.
+  favouriteBackdrop: {
+    position: 'absolute',
+    top: 11,
+    right: 11,
+    width: 32,
+    height: 32,
+    borderRadius: 16,
+    pointerEvents: 'none',
+  },
 });

@@ -1,10 +1,13 @@
-import type {ReactElement, ReactNode} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {useMemo, type ReactNode} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {PricedProduct} from '../../catalogue/types';
 import {BLOCK_GAP, PAGE_MARGIN} from '../../theme';
 import {SectionHeader} from '../SectionHeader';
 import {Skeleton} from '../Skeleton';
 import {ProductCard, ProductCardSkeleton} from './ProductCard';
+
+const CARD_WIDTH = 162;
+const MAX_CARD_WIDTH = 270;
 
 interface ProductCarouselProps {
   title: string;
@@ -13,16 +16,19 @@ interface ProductCarouselProps {
   action?: ReactNode;
 }
 
-function renderCard({item}: {item: PricedProduct}): ReactElement {
-  return <ProductCard product={item} style={styles.card} />;
-}
-
 /** A titled row of cards inside a ScreenScrollView; it scrolls from edge to edge. */
 export function ProductCarousel({
   title,
   products,
   action,
 }: ProductCarouselProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
+  const cardStyle = useMemo(
+    () => ({
+      width: Math.min(MAX_CARD_WIDTH, CARD_WIDTH * Math.max(1, fontScale)),
+    }),
+    [fontScale],
+  );
   if (products?.length === 0) {
     return null;
   }
@@ -33,7 +39,9 @@ export function ProductCarousel({
         <FlatList
           horizontal
           data={products}
-          renderItem={renderCard}
+          renderItem={({item}) => (
+            <ProductCard product={item} style={cardStyle} />
+          )}
           initialNumToRender={3}
           windowSize={3}
           showsHorizontalScrollIndicator={false}
@@ -43,7 +51,7 @@ export function ProductCarousel({
       ) : (
         <Skeleton style={[styles.list, styles.row, styles.clipped]}>
           {[0, 1, 2].map(index => (
-            <ProductCardSkeleton key={index} style={styles.card} />
+            <ProductCardSkeleton key={index} style={cardStyle} />
           ))}
         </Skeleton>
       )}
@@ -61,5 +69,4 @@ const styles = StyleSheet.create({
     paddingBottom: 3,
   },
   clipped: {overflow: 'hidden'},
-  card: {width: 162},
 });

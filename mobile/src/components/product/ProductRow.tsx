@@ -43,7 +43,7 @@ export function ProductRow({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row'},
+  card: {flexGrow: 1, flexDirection: 'row'},
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import {AppText} from '../AppText';
 import {Badge} from '../Badge';
 import {PriceLabel} from './PriceLabel';
 import {getAvailabilityBadge} from './ProductBadges';
-import {splitProductName} from './productText';
+import {joinUnits, splitProductName} from './productText';
 
 /** The text of a ProductCard or a ProductRow: brand, name, price and availability. */
 export function ProductSummary({product}: {product: PricedProduct}): ReactNode {
@@ -15,8 +15,8 @@ export function ProductSummary({product}: {product: PricedProduct}): ReactNode {
       <AppText variant="label" color="textSecondary" numberOfLines={1}>
         {brand ?? product.code}
       </AppText>
-      <AppText variant="name" numberOfLines={2} style={styles.name}>
-        {model}
+      <AppText variant="name" numberOfLines={3} style={styles.name}>
+        {joinUnits(model)}
       </AppText>
       <PriceLabel price={product.effectivePrice} />
       <Badge {...getAvailabilityBadge(product)} />

@@ -15,6 +15,11 @@ export function splitProductName({name, specs}: Product): {
   return {brand, model: remainder ?? name};
 }
 
+/** Puts a no-break space between a number and a short unit, so `1 TB` stays on one line. */
+export function joinUnits(text: string): string {
+  return text.replace(/(\d) (?=[a-z]{1,2}(?: |$))/gi, '$1\u00A0');
+}
+
 /** Returns the accessible name of a card that opens `product`. */
 export function describeProduct(product: PricedProduct): string {
   const {priceCents, previousPriceCents} = product.effectivePrice;

@@ -2,7 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {PricedProduct} from '../../catalogue/types';
-import {useColumnCount} from '../../hooks/useColumnCount';
+import {useColumnCount, useWideColumnCount} from '../../hooks/useColumnCount';
 import {gridStyles} from '../gridStyles';
 import {FavouriteButton} from '../product/FavouriteButton';
 import {ProductCard, ProductCardSkeleton} from '../product/ProductCard';
@@ -30,6 +30,7 @@ export function ProductFlashList({
   onProductOpen,
 }: ProductFlashListProps): ReactNode {
   const columnCount = useColumnCount();
+  const wideColumnCount = useWideColumnCount();
   const listRef = useRef<FlashListRef<PricedProduct | null>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -62,7 +63,7 @@ export function ProductFlashList({
       ref={listRef}
       data={rows}
       renderItem={renderItem}
-      numColumns={layout === 'grid' ? columnCount : 1}
+      numColumns={layout === 'grid' ? columnCount : wideColumnCount}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({viewableItems}) => {

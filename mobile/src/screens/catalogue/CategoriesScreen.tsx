@@ -14,7 +14,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {CatalogueGate} from '../../components/sync/CatalogueGate';
 import {useCatalogueRead} from '../../hooks/useCatalogue';
 import {useCategoryNavigation} from '../../hooks/useCategories';
-import {useColumnCount} from '../../hooks/useColumnCount';
+import {useColumnCount, useWideColumnCount} from '../../hooks/useColumnCount';
 import type {ScreenProps} from '../../navigation/routes';
 import {formatCount} from '../../utils/formatting';
 import {CategoryCard} from './components/CategoryCard';
@@ -28,12 +28,13 @@ interface CategoryLevel {
 function CategoryList({path, subcategories}: CategoryLevel): ReactNode {
   const {openProducts} = useCategoryNavigation();
   const columnCount = useColumnCount();
+  const wideColumnCount = useWideColumnCount();
   const category = path.at(-1);
   const layout = subcategories.some(({imageUrl}) => imageUrl) ? 'tile' : 'row';
   return (
     <FlashList
       data={subcategories}
-      numColumns={layout === 'tile' ? columnCount : 1}
+      numColumns={layout === 'tile' ? columnCount : wideColumnCount}
       renderItem={({item}) => <CategoryCard category={item} layout={layout} />}
       contentContainerStyle={gridStyles.content}
       ListHeaderComponent={

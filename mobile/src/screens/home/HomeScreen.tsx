@@ -6,14 +6,13 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen, ScreenScrollView} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {CatalogueGate} from '../../components/sync/CatalogueGate';
+import {widthStyles} from '../../components/widthStyles';
 import {useTheme} from '../../context/ThemeContext';
 import {syncCatalogueNow} from '../../features/lifecycle/syncThunks';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {CategoryShortcuts} from './components/CategoryShortcuts';
-import {FeaturedProducts} from './components/FeaturedProducts';
+import {CatalogueSections} from './components/CatalogueSections';
 import {NotificationsButton} from './components/NotificationsButton';
-import {OfferCarousel} from './components/OfferCarousel';
 import {LatestNewsletter} from './components/LatestNewsletter';
 import {RecentlyViewed} from './components/RecentlyViewed';
 import {SearchBar} from './components/SearchBar';
@@ -42,6 +41,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
       <CatalogueGate>
         <OfflineBanner />
         <ScreenScrollView
+          contentContainerStyle={widthStyles.full}
           refreshControl={
             <RefreshControl
               refreshing={isRefreshing}
@@ -51,10 +51,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
             />
           }>
           <SearchBar />
-          <OfferCarousel />
-          <FeaturedProducts type="top" />
-          <FeaturedProducts type="new" />
-          <CategoryShortcuts />
+          <CatalogueSections />
           <LatestNewsletter />
           <RecentlyViewed />
         </ScreenScrollView>

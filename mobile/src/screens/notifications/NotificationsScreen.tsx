@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {OfflineNote} from '../../components/OfflineNote';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {widthStyles} from '../../components/widthStyles';
 import {
   selectInboxEntries,
   selectIsPushActive,
@@ -72,7 +73,7 @@ function MessageList({entries}: {entries: InboxEntry[]}): ReactNode {
             nowMs={nowMs}
           />
         )}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[widthStyles.readable, styles.list]}
       />
     </>
   );

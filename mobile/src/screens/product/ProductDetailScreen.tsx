@@ -5,6 +5,7 @@ import {FavouriteButton} from '../../components/product/FavouriteButton';
 import {ProductCarousel} from '../../components/product/ProductCarousel';
 import {Screen, ScreenScrollView} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {widthStyles} from '../../components/widthStyles';
 import {productViewed} from '../../features/browsing/browsingSlice';
 import {selectIsOffline} from '../../features/lifecycle/lifecycleSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
@@ -13,10 +14,8 @@ import type {ScreenProps} from '../../navigation/routes';
 import type {PricedProduct} from '../../catalogue/types';
 import {AlertButton} from './components/AlertButton';
 import {CompareButton, ComparisonBanner} from './components/ComparisonControls';
-import {ImagePager} from './components/ImagePager';
-import {PriceHistoryCard} from './components/PriceHistoryCard';
 import {ProductDetailSkeleton} from './components/ProductDetailSkeleton';
-import {ProductHeading} from './components/ProductHeading';
+import {ProductOverview} from './components/ProductOverview';
 import {PurchaseBar} from './components/PurchaseBar';
 import {ShareButton} from './components/ShareButton';
 import {Specifications} from './components/Specifications';
@@ -43,10 +42,8 @@ function ProductDetails({product}: {product: PricedProduct}): ReactNode {
     dispatch(productViewed(product.id));
   }, [dispatch, product.id]);
   return (
-    <ScreenScrollView>
-      <ImagePager product={product} />
-      <ProductHeading product={product} />
-      <PriceHistoryCard product={product} />
+    <ScreenScrollView contentContainerStyle={widthStyles.full}>
+      <ProductOverview product={product} />
       <Specifications product={product} />
       <LinkedProducts title="Related" ids={product.relatedIds} />
       <LinkedProducts title="Alternatives" ids={product.alternativeIds} />

@@ -4,6 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {OrderSummary} from '../../../components/order/OrderSummary';
 import {UnavailableLinesBanner} from '../../../components/order/UnavailableLinesBanner';
+import {widthStyles} from '../../../components/widthStyles';
 import type {BasketItem} from '../../../hooks/useBasketItems';
 import {ERROR_MESSAGES} from '../../../services/errorMessages';
 import {BLOCK_GAP, PAGE_MARGIN} from '../../../theme';
@@ -57,7 +58,7 @@ export function BasketList({
         </View>
       }
       ListFooterComponent={totals && <OrderSummary totals={totals} />}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[widthStyles.readable, styles.content]}
     />
   );
 }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {CategoryNode} from '../../../catalogue/types';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {getCategoryIcon} from '../../../components/categoryIcons';
 import {gridStyles} from '../../../components/gridStyles';
 import {ListRow} from '../../../components/ListRow';
 import {ProductImage} from '../../../components/product/ProductImage';
@@ -17,6 +18,7 @@ interface CategoryCardProps {
 
 export function CategoryCard({category, layout}: CategoryCardProps): ReactNode {
   const {openCategory} = useCategoryNavigation();
+  const icon = getCategoryIcon(category.name);
   const countText = formatCount(category.productCount, 'product');
   const touchableProps = {
     'aria-label': `${category.name}, ${countText}`,
@@ -29,7 +31,7 @@ export function CategoryCard({category, layout}: CategoryCardProps): ReactNode {
           <Touchable {...touchableProps} style={styles.tile}>
             <ProductImage
               url={category.imageUrl}
-              fallbackIcon="shape-outline"
+              fallbackIcon={icon}
               style={styles.image}
             />
             <AppText variant="bodyStrong">{category.name}</AppText>
@@ -40,9 +42,7 @@ export function CategoryCard({category, layout}: CategoryCardProps): ReactNode {
         ) : (
           <ListRow
             {...touchableProps}
-            icon={
-              category.children.length > 0 ? 'shape-outline' : 'tag-outline'
-            }
+            icon={icon}
             title={category.name}
             subtitle={countText}
           />

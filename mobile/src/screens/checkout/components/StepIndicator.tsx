@@ -3,6 +3,7 @@ import {useFormState} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Touchable} from '../../../components/Touchable';
+import {widthStyles} from '../../../components/widthStyles';
 import {useTheme} from '../../../context/ThemeContext';
 import type {CheckoutDraft} from '../../../features/checkout/checkoutForm';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
@@ -29,7 +30,10 @@ export function StepIndicator({
     `${currentStep}, step ${currentIndex + 1} of ${CHECKOUT_STEPS.length}`,
   );
   return (
-    <View role="tablist" aria-label="Checkout steps" style={styles.steps}>
+    <View
+      role="tablist"
+      aria-label="Checkout steps"
+      style={[widthStyles.readable, styles.steps]}>
       {CHECKOUT_STEPS.map((step, index) => {
         const isCurrent = index === currentIndex;
         const isInvalid =

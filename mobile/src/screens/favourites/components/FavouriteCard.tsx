@@ -111,7 +111,7 @@ export function FavouriteCard({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row'},
+  card: {flexGrow: 1, flexDirection: 'row'},
   content: {flex: 1, flexDirection: 'row', gap: 12, margin: 10, marginRight: 0},
   text: {flex: 1, justifyContent: 'center', gap: 6},
   actions: {padding: 4},

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {getCategoryIcon} from '../../../components/categoryIcons';
 import {IconTile} from '../../../components/IconTile';
 import {ProductImage} from '../../../components/product/ProductImage';
 import {SectionHeader} from '../../../components/SectionHeader';
@@ -47,15 +48,18 @@ export function CategoryShortcuts(): ReactNode {
                 {category.imageUrl ? (
                   <ProductImage
                     url={category.imageUrl}
-                    fallbackIcon="shape-outline"
+                    fallbackIcon={getCategoryIcon(category.name)}
                     style={styles.image}
                   />
                 ) : (
-                  <IconTile icon="shape-outline" size={IMAGE_SIZE} />
+                  <IconTile
+                    icon={getCategoryIcon(category.name)}
+                    size={IMAGE_SIZE}
+                  />
                 )}
                 <AppText
                   variant="captionStrong"
-                  numberOfLines={2}
+                  numberOfLines={3}
                   style={styles.name}>
                   {category.name}
                 </AppText>
@@ -77,7 +81,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 7,
     padding: 5,
   },
   image: {width: IMAGE_SIZE, height: IMAGE_SIZE},

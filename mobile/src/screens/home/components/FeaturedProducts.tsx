@@ -1,5 +1,9 @@
 import {useCallback, type ReactNode} from 'react';
-import {EMPTY_FILTERS, type CatalogueReader} from '../../../catalogue/types';
+import {
+  EMPTY_FILTERS,
+  type CatalogueReader,
+  type ProductSource,
+} from '../../../catalogue/types';
 import {Banner} from '../../../components/Banner';
 import {ProductCarousel} from '../../../components/product/ProductCarousel';
 import {TextButton} from '../../../components/TextButton';
@@ -7,18 +11,18 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCatalogueRead} from '../../../hooks/useCatalogue';
 
 const FEATURED_PRODUCT_COUNT = 10;
-const SECTIONS = {
-  top: {title: 'Top Products', sort: 'relevance'},
-  new: {title: 'New Arrivals', sort: 'newest'},
-} as const;
+
+interface FeaturedProductsProps {
+  title: string;
+  /** Must be memoized. */
+  source: ProductSource;
+}
 
 export function FeaturedProducts({
-  type,
-}: {
-  type: keyof typeof SECTIONS;
-}): ReactNode {
+  title,
+  source,
+}: FeaturedProductsProps): ReactNode {
   const navigation = useAppNavigation();
-  const {title, sort} = SECTIONS[type];
   const {
     data: products,
     hasFailed,
@@ -27,13 +31,13 @@ export function FeaturedProducts({
     useCallback(
       async (catalogue: CatalogueReader) => {
         const result = await catalogue.queryProducts({
-          source: {type},
-          sort,
+          source,
+          sort: source.type === 'new' ? 'newest' : 'relevance',
           filters: EMPTY_FILTERS,
         });
         return result.loadProducts(0, FEATURED_PRODUCT_COUNT);
       },
-      [sort, type],
+      [source],
     ),
   );
   return hasFailed ? (
@@ -51,9 +55,7 @@ export function FeaturedProducts({
         <TextButton
           label="See all"
           aria-label={`See all ${title}`}
-          onPress={() =>
-            navigation.push('ProductList', {source: {type}, title})
-          }
+          onPress={() => navigation.push('ProductList', {source, title})}
         />
       }
     />

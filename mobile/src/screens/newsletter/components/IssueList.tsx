@@ -7,6 +7,7 @@ import {gridStyles} from '../../../components/gridStyles';
 import {LatestIssueCard} from '../../../components/newsletter/LatestIssueCard';
 import {OfflineNote} from '../../../components/OfflineNote';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {widthStyles} from '../../../components/widthStyles';
 import {syncCatalogueNow} from '../../../features/lifecycle/syncThunks';
 import {selectIsPushActive} from '../../../features/notifications/notificationsSelectors';
 import {setPushEnabled} from '../../../features/notifications/notificationsThunks';
@@ -51,7 +52,7 @@ export function IssueList({
       }
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={gridStyles.content}
+      contentContainerStyle={[widthStyles.readable, gridStyles.content]}
     />
   );
 }

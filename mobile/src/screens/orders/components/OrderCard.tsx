@@ -31,8 +31,8 @@ export function OrderCard({order}: {order: Order}): ReactNode {
         aria-label={`Order ${order.number}, ${label}, ${date}, ${total}`}
         onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}
         style={styles.content}>
-        <View style={styles.row}>
-          <View style={styles.text}>
+        <View style={styles.heading}>
+          <View style={styles.number}>
             <AppText variant="price">{order.number}</AppText>
             <AppText
               variant="caption"
@@ -68,6 +68,13 @@ const styles = StyleSheet.create({
   card: {marginBottom: BLOCK_GAP},
   content: {gap: 10, padding: 14},
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  number: {flexShrink: 1},
   text: {flex: 1},
   image: {width: 56, height: 56},
 });

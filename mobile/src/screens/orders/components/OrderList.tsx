@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {OfflineNote} from '../../../components/OfflineNote';
 import {OrdersPlaceholder} from '../../../components/order/OrdersPlaceholder';
+import {widthStyles} from '../../../components/widthStyles';
 import {selectOrders} from '../../../features/orders/ordersSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useAppStore';
@@ -62,7 +63,7 @@ export function OrderList({userId}: {userId: string}): ReactNode {
             />
           ) : null
         }
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[widthStyles.readable, styles.content]}
       />
     </>
   );

@@ -8,15 +8,19 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
 export function ImagePager({
   product: {id, imageUrls},
+  height,
+  widthFraction,
 }: {
   product: Product;
+  height: number;
+  widthFraction: number;
 }): ReactNode {
   const navigation = useAppNavigation();
   if (imageUrls.length === 0) {
     return <ProductImage url={null} style={styles.missingImage} />;
   }
   return (
-    <Pager dotColor="primary">
+    <Pager dotColor="primary" widthFraction={widthFraction}>
       {imageUrls.map((url, imageIndex) => (
         <Touchable
           key={imageIndex}
@@ -24,14 +28,11 @@ export function ImagePager({
           onPress={() =>
             navigation.push('Gallery', {productId: id, imageIndex})
           }>
-          <ProductImage url={url} size="detail" style={styles.image} />
+          <ProductImage url={url} size="detail" style={{height}} />
         </Touchable>
       ))}
     </Pager>
   );
 }
 
-const styles = StyleSheet.create({
-  image: {height: 240},
-  missingImage: {height: 112},
-});
+const styles = StyleSheet.create({missingImage: {flexGrow: 1, minHeight: 112}});

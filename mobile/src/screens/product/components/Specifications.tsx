@@ -41,7 +41,7 @@ export function Specifications({product}: {product: Product}): ReactNode {
                   style={styles.key}>
                   {key}
                 </AppText>
-                <AppText variant="name" align="right" style={styles.value}>
+                <AppText variant="name" style={styles.value}>
                   {value}
                 </AppText>
               </View>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     gap: 16,
     paddingVertical: 9,
   },
-  key: {maxWidth: '50%'},
+  key: {width: '48%'},
   value: {flex: 1},
 });

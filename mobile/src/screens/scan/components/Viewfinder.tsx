@@ -40,7 +40,10 @@ const styles = StyleSheet.create({
   frame: {
     width: 280,
     maxWidth: '100%',
-    height: 170,
+    // Shrinks on a small phone to leave room for the card below.
+    flexGrow: 1,
+    minHeight: 56,
+    maxHeight: 170,
     justifyContent: 'center',
     paddingHorizontal: 16,
     borderWidth: 3,

@@ -5,6 +5,7 @@ import {ListRow, RowGroup} from '../../../components/ListRow';
 import {ScreenScrollView} from '../../../components/Screen';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {TextButton} from '../../../components/TextButton';
+import {widthStyles} from '../../../components/widthStyles';
 import {
   recentQueriesCleared,
   selectRecentQueries,
@@ -30,7 +31,7 @@ export function SearchSuggestions({
   const categories = useMainCategories(SUGGESTED_CATEGORY_COUNT);
   const {openCategory} = useCategoryNavigation();
   return (
-    <ScreenScrollView>
+    <ScreenScrollView contentContainerStyle={widthStyles.full}>
       {recentQueries.length > 0 && (
         <>
           <SectionHeader title="Recent searches">
