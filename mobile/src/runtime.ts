@@ -1,5 +1,6 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
 import {Mutex} from 'async-mutex';
+import {KEY_PREFIX} from 'redux-persist';
 import {openCatalogueRepository} from './catalogue/repository';
 import type {CatalogueReader} from './catalogue/types';
 import {
@@ -23,7 +24,7 @@ import {RevocationQueue} from './services/RevocationQueue';
 import {SessionTokens} from './services/SessionTokens';
 import {StateStorage, type StorageFailure} from './services/StateStorage';
 import {createToasts, type Toasts} from './services/toasts';
-import {restoreStore, type AppStore} from './store';
+import {restoreStore, type AppStore, type RootState} from './store';
 import {createCatalogueSync} from './sync/catalogueSync';
 import type {CatalogueSync} from './sync/types';
 import {parseDeepLink} from './utils/deepLinks';
@@ -43,6 +44,8 @@ export interface AppServices {
   toasts: Toasts;
   /** Writes the persisted slices now, and resolves with whether all of them are stored. */
   flushState(): Promise<boolean>;
+  /** Removes the stored copy of each of `sliceNames` that `flushState` failed to replace. */
+  removeOutdatedSlices(sliceNames: (keyof RootState)[]): Promise<void>;
 }
 
 export interface AppInstance {
@@ -108,6 +111,10 @@ async function createInstance(
       await persistor.flush();
       return stateStorage.writeValues();
     },
+    removeOutdatedSlices: sliceNames =>
+      stateStorage.removeOutdatedValues(
+        sliceNames.map(name => KEY_PREFIX + name),
+      ),
   };
   const {store, persistor, startListening} = await restoreStore(
     services,

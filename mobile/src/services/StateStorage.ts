@@ -55,6 +55,17 @@ export class StateStorage {
     return this.storage.removeItem(key);
   }
 
+  /** Removes the stored values of `keys` that are outdated, which needs no free space. Their outstanding writes stay queued. */
+  removeOutdatedValues(keys: string[]): Promise<void> {
+    return this.writeMutex.runExclusive(() =>
+      this.storage.removeMany(
+        keys.filter(
+          key => this.unwrittenValues.has(key) || this.unreadKeys.has(key),
+        ),
+      ),
+    );
+  }
+
   /** Writes every outstanding value, and resolves with whether storage holds the whole state. */
   writeValues(): Promise<boolean> {
     return this.writeMutex.runExclusive(async () => {

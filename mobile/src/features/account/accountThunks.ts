@@ -32,9 +32,28 @@ export function revokeToken(revocation: Revocation): AppThunk<Promise<void>> {
   };
 }
 
+// On a full disk, the next launch would otherwise restore the account's data.
+function persistSignOut(): AppThunk<Promise<void>> {
+  return async (
+    _dispatch,
+    _getState,
+    {flushState, removeOutdatedSlices, platform},
+  ) => {
+    if (!(await flushState())) {
+      await removeOutdatedSlices([
+        'account',
+        'alerts',
+        'backup',
+        'notifications',
+        'orders',
+      ]).catch(error => platform.crashReporter.reportError(error));
+    }
+  };
+}
+
 /** Works offline, and never rejects. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {sessionTokens, toasts, flushState}) => {
+  return async (dispatch, _getState, {sessionTokens, toasts}) => {
     // The session ends first, so no listener of `signedOut` sends a request as this account.
     const sessionEnd = sessionTokens.endSession();
     dispatch(signedOut());
@@ -44,7 +63,7 @@ export function signOut(): AppThunk<Promise<void>> {
     if (token !== null) {
       await dispatch(revokeToken({type: 'refreshToken', token}));
     }
-    await flushState();
+    await dispatch(persistSignOut());
   };
 }
 

@@ -157,9 +157,21 @@ describe('sign-out', () => {
   });
 });
 
+it('restores no account after a sign-out on a full disk', async () => {
+  const app = await launchSignedInApp();
+  await app.setConnection('offline');
+  app.platform.storage.shouldFailWrites = true;
+  await app.runAction(signOut());
+
+  const nextApp = await app.relaunchApp();
+  expect(selectUserId(nextApp.store.getState())).toBeUndefined();
+});
+
 it('expires a stored account whose keychain token belongs to another account', async () => {
   const app = await launchSignedInApp();
   app.platform.storage.shouldFailWrites = true;
+  app.platform.storage.removeMany = () =>
+    Promise.reject(new Error('disk I/O error'));
   await app.runAction(signOut());
   await app.signInAs('nikos');
   await app.addProduct('tv');
