@@ -1,5 +1,4 @@
-import {useState, type ReactNode} from 'react';
-import {RefreshControl} from 'react-native';
+import type {ReactNode} from 'react';
 import {BrandMark} from '../../components/BrandMark';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -7,9 +6,9 @@ import {Screen, ScreenScrollView} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {CatalogueGate} from '../../components/sync/CatalogueGate';
 import {widthStyles} from '../../components/widthStyles';
-import {useTheme} from '../../context/ThemeContext';
 import {syncCatalogueNow} from '../../features/lifecycle/syncThunks';
 import {useAppDispatch} from '../../hooks/useAppStore';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
 import type {ScreenProps} from '../../navigation/routes';
 import {CatalogueSections} from './components/CatalogueSections';
 import {NotificationsButton} from './components/NotificationsButton';
@@ -18,15 +17,8 @@ import {RecentlyViewed} from './components/RecentlyViewed';
 import {SearchBar} from './components/SearchBar';
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
-  const {colors} = useTheme();
   const dispatch = useAppDispatch();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshCatalogue(): Promise<void> {
-    setIsRefreshing(true);
-    await dispatch(syncCatalogueNow());
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(() => dispatch(syncCatalogueNow()));
 
   return (
     <Screen>
@@ -42,14 +34,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactNode {
         <OfflineBanner />
         <ScreenScrollView
           contentContainerStyle={widthStyles.full}
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshCatalogue}
-              tintColor={colors.primaryText}
-              colors={[colors.primary]}
-            />
-          }>
+          refreshControl={refreshControl}>
           <SearchBar />
           <CatalogueSections />
           <LatestNewsletter />
