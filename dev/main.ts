@@ -46,19 +46,29 @@ async function main(): Promise<void> {
     MEDIA_DIRECTORY: path.join(import.meta.dirname, '../.cache/media'),
   });
 
+  // Vite starts first, so it compiles the app while the shop is seeded.
+  const vite = await createViteServer({
+    ...createViteConfig(
+      process.env.PREVIEW_MODE === 'development' ? 'development' : 'production',
+    ),
+    server: {
+      middlewareMode: true,
+      hmr: {server: host.httpServer},
+      warmup: {clientFiles: ['./appEntry.tsx', './panelEntry.tsx']},
+    },
+  });
   console.log('Preparing the demo shop…');
   await prepareDemoShop(config);
   const server = await startServer({config}).catch(error =>
     explainPortError(error, 'PORT'),
   );
-  const vite = await createViteServer({
-    ...createViteConfig('development'),
-    server: {middlewareMode: true, hmr: {server: host.httpServer}},
-  });
+
   host.proxy.setApiPort(Number(new URL(server.url).port));
   host.app
     .get(INBOX_PATH, (_request, response) => response.json(inbox.messages))
     .use(vite.middlewares);
+  console.log('Compiling the app…');
+  await vite.waitForRequestsIdle();
 
   console.log(`
   Preview    ${host.url}/

@@ -8,6 +8,14 @@
       content="default-src 'self' http://localhost:* data: blob: 'unsafe-inline' 'unsafe-eval'" />
     <link rel="icon" href="./favicon.svg" />
     <title>Voltagora</title>
+    <style>
+      /* The launch screen, until the modules have loaded. */
+      #app:empty {
+        position: fixed;
+        inset: 0;
+        background: url('./favicon.svg') center / 96px no-repeat;
+      }
+    </style>
   </head>
   <body>
     <div id="app"></div>

@@ -7,7 +7,7 @@
     <title>Voltagora preview</title>
   </head>
   <body>
-    <div id="panel"></div>
+    <div id="panel">Starting the preview…</div>
     <script type="module" src="./panelEntry.tsx"></script>
   </body>
 </html>

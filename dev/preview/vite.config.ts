@@ -20,7 +20,7 @@ const reactNativeOptions = {
   shimMissingExports: true,
 } as const;
 
-/** `development` keeps React's warnings; `production` is for timing. */
+/** `development` keeps React's warnings; `production` runs at release speed. */
 export type PreviewMode = 'development' | 'production';
 
 export function createViteConfig(mode: PreviewMode): InlineConfig {
@@ -50,6 +50,7 @@ export function createViteConfig(mode: PreviewMode): InlineConfig {
       rolldownOptions: {
         ...reactNativeOptions,
         resolve: {extensions},
+        transform: {define: {'process.env.NODE_ENV': JSON.stringify(mode)}},
         plugins: [createWorkletsPlugin([WORKLET_LIBRARY_PATTERN])],
       },
     },

@@ -43,6 +43,13 @@
   cursor: pointer;
 }
 
+/* Extends the touch target to 44px. */
+.map-pin::after {
+  content: '';
+  position: absolute;
+  inset: -7px;
+}
+
 .map-pin[data-type='pickup_point'] {
   border-radius: 11px;
 }

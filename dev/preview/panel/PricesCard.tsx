@@ -36,7 +36,12 @@ export function PricesCard(): ReactElement {
   }
 
   async function publishOffer(): Promise<string> {
-    const {id, name} = await admin.getProductByCode(code);
+    const {id, name, priceCents} = await admin.getProductByCode(code);
+    if (convertEurosToCents(price) >= priceCents) {
+      throw new Error(
+        `An offer shows only below the price of ${formatPrice(priceCents)}.`,
+      );
+    }
     await admin.publishOffer({productId: id, title: name, offerPrice: price});
     return `${name} is on offer at ${formattedPrice} for a week.`;
   }
