@@ -17,12 +17,14 @@ const IMAGE_HEIGHT = 120;
 
 interface ProductCardProps {
   product: PricedProduct;
+  nameLineCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A product in a grid or a carousel. */
 export const ProductCard = memo(function ProductCardView({
   product,
+  nameLineCount,
   style,
 }: ProductCardProps): ReactNode {
   const {colors} = useTheme();
@@ -37,7 +39,7 @@ export const ProductCard = memo(function ProductCardView({
         style={styles.content}>
         <ProductImage url={product.imageUrls[0]} style={styles.image} />
         <DiscountBadge price={product.effectivePrice} style={styles.discount} />
-        <ProductSummary product={product} />
+        <ProductSummary product={product} nameLineCount={nameLineCount} />
       </Touchable>
       <View
         style={[styles.favouriteBackdrop, {backgroundColor: colors.onPrimary}]}

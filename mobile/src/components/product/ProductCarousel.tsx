@@ -40,7 +40,7 @@ export function ProductCarousel({
           horizontal
           data={products}
           renderItem={({item}) => (
-            <ProductCard product={item} style={cardStyle} />
+            <ProductCard product={item} nameLineCount={2} style={cardStyle} />
           )}
           initialNumToRender={3}
           windowSize={3}

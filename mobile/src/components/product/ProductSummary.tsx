@@ -8,14 +8,20 @@ import {getAvailabilityBadge} from './ProductBadges';
 import {joinUnits, splitProductName} from './productText';
 
 /** The text of a ProductCard or a ProductRow: brand, name, price and availability. */
-export function ProductSummary({product}: {product: PricedProduct}): ReactNode {
+export function ProductSummary({
+  product,
+  nameLineCount = 3,
+}: {
+  product: PricedProduct;
+  nameLineCount?: number;
+}): ReactNode {
   const {brand, model} = splitProductName(product);
   return (
     <View style={styles.summary}>
       <AppText variant="label" color="textSecondary" numberOfLines={1}>
         {brand ?? product.code}
       </AppText>
-      <AppText variant="name" numberOfLines={3} style={styles.name}>
+      <AppText variant="name" numberOfLines={nameLineCount} style={styles.name}>
         {joinUnits(model)}
       </AppText>
       <PriceLabel price={product.effectivePrice} />

@@ -9,6 +9,7 @@ import {gridStyles} from '../../../components/gridStyles';
 import {IconButton} from '../../../components/IconButton';
 import {PriceChart} from '../../../components/product/PriceChart';
 import {ProductImage} from '../../../components/product/ProductImage';
+import {joinUnits} from '../../../components/product/productText';
 import {Touchable} from '../../../components/Touchable';
 import type {SavedAlert} from '../../../features/alerts/alertEdits';
 import {removeAlert} from '../../../features/alerts/alertsThunks';
@@ -76,7 +77,7 @@ export const AlertCard = memo(function AlertCardView({
           <ProductImage url={product?.imageUrls[0]} style={styles.image} />
           <View style={styles.text}>
             <AppText variant="name" numberOfLines={2}>
-              {name}
+              {joinUnits(name)}
             </AppText>
             <Badge {...badge} />
           </View>

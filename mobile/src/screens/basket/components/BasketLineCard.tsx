@@ -8,6 +8,7 @@ import {IconButton} from '../../../components/IconButton';
 import {PriceChangeBadge} from '../../../components/order/PriceChangeBadge';
 import {getAvailabilityBadge} from '../../../components/product/ProductBadges';
 import {ProductImage} from '../../../components/product/ProductImage';
+import {joinUnits} from '../../../components/product/productText';
 import {QuantityStepper} from '../../../components/QuantityStepper';
 import {Touchable} from '../../../components/Touchable';
 import {
@@ -44,7 +45,7 @@ function ProductLink({
       <ProductImage url={product?.imageUrls[0]} style={styles.image} />
       <View style={styles.text}>
         <AppText variant="name" numberOfLines={3}>
-          {name}
+          {joinUnits(name)}
         </AppText>
         <AvailabilityBadge {...item} />
       </View>

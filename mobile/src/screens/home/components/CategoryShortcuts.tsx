@@ -16,7 +16,7 @@ import {
 import {useColumnCount} from '../../../hooks/useColumnCount';
 
 const SHORTCUT_COUNT = 8;
-const IMAGE_SIZE = 44;
+const IMAGE_SIZE = 40;
 
 export function CategoryShortcuts(): ReactNode {
   const navigation = useAppNavigation();
@@ -81,8 +81,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 7,
-    padding: 5,
+    gap: 6,
+    padding: 6,
   },
   image: {width: IMAGE_SIZE, height: IMAGE_SIZE},
   name: {flex: 1},

@@ -19,6 +19,7 @@ import {
   IMAGE_INSET,
   ProductImage,
 } from '../../../components/product/ProductImage';
+import {joinUnits} from '../../../components/product/productText';
 import {Touchable} from '../../../components/Touchable';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 
@@ -51,7 +52,7 @@ export const OfferCard = memo(function OfferCardView({
             {offer.title}
           </AppText>
           <AppText variant="name" numberOfLines={2}>
-            {product.name}
+            {joinUnits(product.name)}
           </AppText>
           <PriceLabel price={product.effectivePrice} variant="section" />
           <OfferTimeLeft offer={offer} nowMs={nowMs} />

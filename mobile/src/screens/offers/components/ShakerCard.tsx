@@ -1,5 +1,5 @@
 import {useEffect, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -30,10 +30,13 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {RADII} from '../../../theme';
 
 const CARD_HEIGHT = 460;
+// This share of the window's height keeps the price visible on a small phone.
+const IMAGE_HEIGHT_FRACTION = 0.25;
 const ENTRY_SPRING = {duration: 450, dampingRatio: 0.55};
 
 /** Animates when it mounts, so each draw needs its own `key`. */
 export function ShakerCard(props: OfferViewProps): ReactNode {
+  const imageHeight = useWindowDimensions().height * IMAGE_HEIGHT_FRACTION;
   const {offer, product, nowMs} = props;
   const navigation = useAppNavigation();
   const saving = formatSaving(product.effectivePrice);
@@ -71,7 +74,7 @@ export function ShakerCard(props: OfferViewProps): ReactNode {
             <ProductImage
               url={product.imageUrls[0]}
               size="detail"
-              style={styles.image}
+              style={[styles.image, {height: imageHeight}]}
             />
             <DiscountBadge
               price={product.effectivePrice}
@@ -119,7 +122,7 @@ const styles = StyleSheet.create({
   heading: {paddingHorizontal: 6, paddingTop: 6},
   title: {flexShrink: 1},
   product: {gap: 6, borderWidth: 0},
-  image: {height: 210, marginBottom: 4},
+  image: {marginBottom: 4},
   discount: {position: 'absolute', top: 20, left: 20},
   link: {
     flexDirection: 'row',
