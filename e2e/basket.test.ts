@@ -30,6 +30,8 @@ test('edits lines, reaches free delivery at exactly €50.00, and undoes a remov
     app.getByText('Add €10.70 more for free delivery'),
   ).toBeVisible();
   await expect(getAmountRow(app, 'Delivery €3.00')).toBeVisible();
+  // Not retried, since the toast's own timeout would satisfy a retrying assertion.
+  expect(await app.getByText('View basket').count()).toBe(0);
 
   await getLine(app, priced1070).getByLabel('Increase quantity').click();
   await expect(getAmountRow(app, 'Subtotal €50.00')).toBeVisible();

@@ -202,3 +202,21 @@ test('lists every value of a large facet, and keeps the selection under a deep l
     app.getByRole('button', {name: 'Remove filter Norvik'}),
   ).toBeVisible();
 });
+
+// Must be the last test of this file, because it changes the shared shop.
+test('Home lists the largest categories when no product is top or new', async ({
+  openApp,
+  shop: {admin},
+}) => {
+  const {products} = await admin.getCataloguePage();
+  for (const {id} of products.filter(({isTop, isNew}) => isTop || isNew)) {
+    await admin.updateProduct(id, {isTop: false, isNew: false});
+  }
+  const app = await openApp();
+  await expect(
+    getProductButtons(app.getByRole('group', {name: 'Computing'})).first(),
+  ).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'Top Products'})).toBeHidden();
+  await app.pressButton('See all Computing');
+  await expect(app.getByText(/^\d+ products$/)).toBeVisible();
+});
