@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
-import {useIsStacked} from '../hooks/useColumnCount';
 import {RADII, TONES, type Tone} from '../theme';
+import {AdaptiveRow} from './AdaptiveRow';
 import {LiveText} from './AppText';
 import type {ButtonAction} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -24,13 +24,11 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const {colors} = useTheme();
-  const isStacked = useIsStacked();
   const {foreground, background} = TONES[tone];
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <View
-        style={[styles.content, isStacked ? styles.stacked : styles.inline]}>
+      <AdaptiveRow>
         <LiveText
           variant="captionStrong"
           color={foreground}
@@ -38,7 +36,7 @@ export function Banner({
           {message}
         </LiveText>
         {action && <TextButton {...action} color="textPrimary" />}
-      </View>
+      </AdaptiveRow>
     </View>
   );
 }
@@ -51,13 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADII.input,
   },
-  content: {flex: 1},
-  inline: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-  stacked: {alignItems: 'flex-start'},
   message: {flexShrink: 1, paddingVertical: 9},
 });

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../hooks/useAppNavigation';
 import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../theme';
 import {AppText} from './AppText';
@@ -7,6 +7,7 @@ import {IconButton} from './IconButton';
 
 // A longer title uses a smaller style, two lines of which fit the height of the buttons.
 const MAX_SHORT_TITLE_LENGTH = 20;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ScreenHeaderProps {
   /** A string becomes the heading; an element, such as a search field, takes its space. */
@@ -33,6 +34,7 @@ export function ScreenHeader({
   leading = <BackButton />,
   children,
 }: ScreenHeaderProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.header}>
       {leading}
@@ -42,7 +44,7 @@ export function ScreenHeader({
             role="heading"
             variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'price' : 'title'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}>
+            maxFontSizeMultiplier={isNarrow ? 1.15 : 1.4}>
             {title}
           </AppText>
         ) : (

@@ -7,6 +7,7 @@ import {useServices} from '../context/ServicesContext';
 import {useTheme} from '../context/ThemeContext';
 import type {Toast} from '../services/toasts';
 import {MOTION_DURATION_MS, RADII, type Tone} from '../theme';
+import {AdaptiveRow} from './AdaptiveRow';
 import {LiveText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
@@ -45,18 +46,20 @@ function ToastCard(): ReactNode {
           },
         ]}>
         <IconTile {...APPEARANCES[toast.type]} size={32} />
-        <LiveText variant="name" style={styles.message}>
-          {toast.message}
-        </LiveText>
-        {toast.action && (
-          <TextButton
-            label={toast.action.label}
-            onPress={() => {
-              toasts.dismissToast(toast);
-              toast.action?.onPress();
-            }}
-          />
-        )}
+        <AdaptiveRow>
+          <LiveText variant="name" style={styles.message}>
+            {toast.message}
+          </LiveText>
+          {toast.action && (
+            <TextButton
+              label={toast.action.label}
+              onPress={() => {
+                toasts.dismissToast(toast);
+                toast.action?.onPress();
+              }}
+            />
+          )}
+        </AdaptiveRow>
       </View>
     )
   );
@@ -121,5 +124,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
-  message: {flex: 1, paddingVertical: 12},
+  message: {flexShrink: 1, paddingVertical: 12},
 });

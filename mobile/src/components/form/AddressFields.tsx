@@ -2,12 +2,14 @@ import type {Address} from '@voltagora/domain';
 import type {ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
+import {useIsStacked} from '../../hooks/useColumnCount';
 import {BLOCK_GAP} from '../../theme';
 import {FormField} from './FormField';
 
 /** Edits `address` in the form of the nearest FormProvider. */
 export function AddressFields({onSubmit}: {onSubmit?(): void}): ReactNode {
   const form = useFormContext<{address: Address}>();
+  const styles = useIsStacked() ? stackedStyles : inlineStyles;
   return (
     <>
       <View style={styles.row}>
@@ -52,7 +54,13 @@ export function AddressFields({onSubmit}: {onSubmit?(): void}): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const stackedStyles = StyleSheet.create({
+  row: {gap: BLOCK_GAP},
+  wideField: {},
+  narrowField: {},
+});
+
+const inlineStyles = StyleSheet.create({
   row: {flexDirection: 'row', gap: BLOCK_GAP},
   wideField: {flex: 5},
   narrowField: {flex: 3},

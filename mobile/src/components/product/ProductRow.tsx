@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {PricedProduct} from '../../catalogue/types';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsStacked} from '../../hooks/useColumnCount';
 import {Card} from '../Card';
 import {Touchable} from '../Touchable';
 import {ProductImage} from './ProductImage';
@@ -22,6 +23,7 @@ export function ProductRow({
   onOpen,
   children,
 }: ProductRowProps): ReactNode {
+  const isStacked = useIsStacked();
   const navigation = useAppNavigation();
   return (
     <Card padding={0} style={styles.card}>
@@ -31,9 +33,9 @@ export function ProductRow({
           onOpen?.();
           navigation.push('ProductDetail', {productId: product.id});
         }}
-        style={styles.content}>
+        style={[styles.content, !isStacked && styles.inline]}>
         <ProductImage url={product.imageUrls[0]} style={styles.image} />
-        <View style={styles.text}>
+        <View style={!isStacked && styles.text}>
           <ProductSummary product={product} />
         </View>
       </Touchable>
@@ -46,12 +48,11 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, flexDirection: 'row'},
   content: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 12,
     padding: 10,
     paddingRight: 0,
   },
+  inline: {flexDirection: 'row', alignItems: 'center'},
   image: {width: 92, height: 92},
   text: {flex: 1},
   actions: {justifyContent: 'space-between', padding: 4},

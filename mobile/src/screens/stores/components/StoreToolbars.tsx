@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, LiveText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Chip, ChipRow} from '../../../components/Chip';
+import {useIsStacked} from '../../../hooks/useColumnCount';
 import {MIN_TOUCH_SIZE, PAGE_MARGIN} from '../../../theme';
 import {formatCount} from '../../../utils/formatting';
 import {STORE_APPEARANCES} from '../storeAppearances';
@@ -65,6 +66,7 @@ export function NearestRow({
   isLocating,
   onPress,
 }: NearestRowProps): ReactNode {
+  const isStacked = useIsStacked();
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
@@ -81,7 +83,7 @@ export function NearestRow({
       </View>
       <Button
         label="Nearest"
-        icon="crosshairs-gps"
+        icon={isStacked ? undefined : 'crosshairs-gps'}
         isBusy={isLocating}
         onPress={onPress}
         style={styles.button}
@@ -94,11 +96,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 8,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: 10,
     paddingBottom: 4,
   },
   summary: {flex: 1},
-  button: {minHeight: MIN_TOUCH_SIZE},
+  button: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12},
 });
