@@ -2,19 +2,25 @@ import assert from 'node:assert';
 import {setImmediate} from 'node:timers/promises';
 import {desc, inArray} from 'drizzle-orm';
 import type {Database, QueryExecutor} from '../../db/database';
+import {definePreparedQuery} from '../../db/preparedQuery';
 import {ApiError} from '../../http/ApiError';
 import {catalogueRevisions} from './tables';
 
 export type Revision = typeof catalogueRevisions.$inferSelect;
 
-export async function getLatestRevision(
-  executor: QueryExecutor,
-): Promise<Revision> {
-  const [revision] = await executor
+const getRevisionQuery = definePreparedQuery(db =>
+  db
     .select()
     .from(catalogueRevisions)
     .orderBy(desc(catalogueRevisions.updatedAt))
-    .limit(1);
+    .limit(1)
+    .prepare('select_latest_revision'),
+);
+
+export async function getLatestRevision(
+  executor: QueryExecutor,
+): Promise<Revision> {
+  const [revision] = await getRevisionQuery(executor).execute();
   assert(
     revision,
     'catalogue_revisions lacks the row that a migration inserts',
