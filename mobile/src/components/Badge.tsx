@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {RADII, TONES, type Tone} from '../theme';
@@ -10,7 +10,11 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({label, tone, style}: BadgeProps): ReactNode {
+export const Badge = memo(function BadgeView({
+  label,
+  tone,
+  style,
+}: BadgeProps): ReactNode {
   const {colors} = useTheme();
   const {foreground, background} = TONES[tone];
   return (
@@ -20,7 +24,7 @@ export function Badge({label, tone, style}: BadgeProps): ReactNode {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

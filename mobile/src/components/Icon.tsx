@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTheme} from '../context/ThemeContext';
 import type {ColorToken} from '../theme';
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** A decorative glyph; the control around it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function IconView({
   name,
   size = 22,
   color = 'textPrimary',
@@ -29,4 +29,4 @@ export function Icon({
       color={colors[color]}
     />
   );
-}
+});

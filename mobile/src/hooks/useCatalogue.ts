@@ -1,6 +1,8 @@
+import {NavigationContext} from '@react-navigation/native';
 import {
   useCallback,
-  useEffect,
+  useContext,
+  useLayoutEffect,
   useRef,
   useState,
   useSyncExternalStore,
@@ -39,11 +41,15 @@ export interface CatalogueRead<Data> {
   retryRead(): void;
 }
 
-/** Runs `readData`, which must be memoized, and again after each catalogue change. */
+/**
+ * Runs `readData`, which must be memoized, and again after each catalogue change. A covered
+ * screen reads the changes when it regains focus.
+ */
 export function useCatalogueRead<Data>(
   readData: ReadCatalogue<Data>,
 ): CatalogueRead<Data> {
   const {catalogue} = useServices();
+  const navigation = useContext(NavigationContext);
   const [result, setResult] = useState<{
     source?: ReadCatalogue<Data>;
     data?: Data;
@@ -51,16 +57,18 @@ export function useCatalogueRead<Data>(
   }>({hasFailed: false});
   const runReadRef = useRef<() => Promise<void>>(null);
 
-  useEffect(() => {
+  // A layout effect lets the storage read overlap the first paint.
+  useLayoutEffect(() => {
     let isActive = true;
     let isReading = false;
+    let readVersion: number;
     // Reads one at a time, so a burst of changes during a sync costs one more read.
     async function runRead(): Promise<void> {
       if (isReading) {
         return;
       }
       isReading = true;
-      const {version} = catalogue.getSnapshot();
+      readVersion = catalogue.getSnapshot().version;
       const outcome = await readData(catalogue).then(
         data => ({data, hasFailed: false}),
         () => ({hasFailed: true}),
@@ -68,19 +76,25 @@ export function useCatalogueRead<Data>(
       isReading = false;
       if (isActive) {
         setResult({source: readData, ...outcome});
-        if (catalogue.getSnapshot().version !== version) {
-          void runRead();
-        }
+        readChanges();
+      }
+    }
+    function readChanges(): void {
+      const isFocused = navigation?.isFocused() ?? true;
+      if (isFocused && catalogue.getSnapshot().version !== readVersion) {
+        void runRead();
       }
     }
     runReadRef.current = runRead;
     void runRead();
-    const unsubscribe = catalogue.subscribe(runRead);
+    const unsubscribe = catalogue.subscribe(readChanges);
+    const removeFocusListener = navigation?.addListener('focus', readChanges);
     return () => {
       isActive = false;
       unsubscribe();
+      removeFocusListener?.();
     };
-  }, [catalogue, readData]);
+  }, [catalogue, navigation, readData]);
 
   return {
     data: result.data,

@@ -20,31 +20,48 @@ import {TabNavigator} from './TabNavigator';
 
 const RootStack = createNativeStackNavigator<RootStackParamList>();
 
+// Metro's inline requires evaluate an import at its first use, which `getComponent` delays
+// until the screen opens.
 export function RootNavigator(): ReactNode {
   return (
     <RootStack.Navigator screenOptions={{headerShown: false}}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
-      <RootStack.Screen name="ProductDetail" component={ProductDetailScreen} />
-      <RootStack.Screen name="Gallery" component={GalleryScreen} />
-      <RootStack.Screen name="Compare" component={CompareScreen} />
-      <RootStack.Screen name="Datasheet" component={DatasheetScreen} />
-      <RootStack.Screen name="SignIn" component={SignInScreen} />
-      <RootStack.Screen name="Register" component={RegisterScreen} />
-      <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-      <RootStack.Screen name="Checkout" component={CheckoutScreen} />
+      <RootStack.Screen
+        name="ProductDetail"
+        getComponent={() => ProductDetailScreen}
+      />
+      <RootStack.Screen name="Gallery" getComponent={() => GalleryScreen} />
+      <RootStack.Screen name="Compare" getComponent={() => CompareScreen} />
+      <RootStack.Screen name="Datasheet" getComponent={() => DatasheetScreen} />
+      <RootStack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <RootStack.Screen name="Register" getComponent={() => RegisterScreen} />
+      <RootStack.Screen
+        name="ResetPassword"
+        getComponent={() => ResetPasswordScreen}
+      />
+      <RootStack.Screen name="Checkout" getComponent={() => CheckoutScreen} />
       <RootStack.Screen
         name="OrderConfirmation"
-        component={OrderConfirmationScreen}
+        getComponent={() => OrderConfirmationScreen}
       />
-      <RootStack.Screen name="OrderDetail" component={OrderDetailScreen} />
-      <RootStack.Screen name="OrderDocument" component={OrderDocumentScreen} />
-      <RootStack.Screen name="Shaker" component={ShakerScreen} />
-      <RootStack.Screen name="StoreDetail" component={StoreDetailScreen} />
+      <RootStack.Screen
+        name="OrderDetail"
+        getComponent={() => OrderDetailScreen}
+      />
+      <RootStack.Screen
+        name="OrderDocument"
+        getComponent={() => OrderDocumentScreen}
+      />
+      <RootStack.Screen name="Shaker" getComponent={() => ShakerScreen} />
+      <RootStack.Screen
+        name="StoreDetail"
+        getComponent={() => StoreDetailScreen}
+      />
       <RootStack.Screen
         name="NewsletterIssue"
-        component={NewsletterIssueScreen}
+        getComponent={() => NewsletterIssueScreen}
       />
-      <RootStack.Screen name="Terms" component={TermsScreen} />
+      <RootStack.Screen name="Terms" getComponent={() => TermsScreen} />
     </RootStack.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {CountBadge} from '../components/CountBadge';
@@ -39,17 +39,36 @@ const TABS: Record<
 
 interface TabButtonProps {
   name: TabName;
+  routeKey: string;
   isActive: boolean;
-  onPress(): void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({name, isActive, onPress}: TabButtonProps): ReactNode {
+const TabButton = memo(function TabButtonView({
+  name,
+  routeKey,
+  isActive,
+  navigation,
+}: TabButtonProps): ReactNode {
   const {colors} = useTheme();
   const {label, icon, activeIcon} = TABS[name];
   const itemCount = useAppSelector(state =>
     name === 'BasketTab' ? selectBasketItemCount(state) : 0,
   );
   const color = isActive ? 'primaryText' : 'textSecondary';
+
+  function openTab(): void {
+    // On the active tab, this event returns its stack to the first screen.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!isActive) {
+      navigation.navigate(name);
+    }
+  }
+
   return (
     <Touchable
       role="tab"
@@ -57,7 +76,7 @@ function TabButton({name, isActive, onPress}: TabButtonProps): ReactNode {
       aria-label={
         itemCount > 0 ? `${label}, ${formatCount(itemCount, 'item')}` : label
       }
-      onPress={onPress}
+      onPress={openTab}
       style={styles.tab}>
       <View
         style={[
@@ -76,7 +95,7 @@ function TabButton({name, isActive, onPress}: TabButtonProps): ReactNode {
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function TabBar({
   state,
@@ -102,17 +121,8 @@ export function TabBar({
           key={route.key}
           name={route.name as TabName}
           isActive={index === state.index}
-          onPress={() => {
-            // On the active tab, this event returns its stack to the first screen.
-            navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            if (index !== state.index) {
-              navigation.navigate(route.name);
-            }
-          }}
+          routeKey={route.key}
+          navigation={navigation}
         />
       ))}
     </View>

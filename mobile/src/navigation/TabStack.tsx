@@ -28,15 +28,33 @@ export function TabStackNavigator({
       initialRouteName={initialRouteName}
       screenOptions={{headerShown: false}}>
       {children}
-      <TabStack.Screen name="Categories" component={CategoriesScreen} />
-      <TabStack.Screen name="ProductList" component={ProductListScreen} />
-      <TabStack.Screen name="Search" component={SearchScreen} />
-      <TabStack.Screen name="Offers" component={OffersScreen} />
-      <TabStack.Screen name="Favourites" component={FavouritesScreen} />
-      <TabStack.Screen name="PriceAlerts" component={PriceAlertsScreen} />
-      <TabStack.Screen name="Notifications" component={NotificationsScreen} />
-      <TabStack.Screen name="Newsletter" component={NewsletterScreen} />
-      <TabStack.Screen name="Settings" component={SettingsScreen} />
+      <TabStack.Screen
+        name="Categories"
+        getComponent={() => CategoriesScreen}
+      />
+      <TabStack.Screen
+        name="ProductList"
+        getComponent={() => ProductListScreen}
+      />
+      <TabStack.Screen name="Search" getComponent={() => SearchScreen} />
+      <TabStack.Screen name="Offers" getComponent={() => OffersScreen} />
+      <TabStack.Screen
+        name="Favourites"
+        getComponent={() => FavouritesScreen}
+      />
+      <TabStack.Screen
+        name="PriceAlerts"
+        getComponent={() => PriceAlertsScreen}
+      />
+      <TabStack.Screen
+        name="Notifications"
+        getComponent={() => NotificationsScreen}
+      />
+      <TabStack.Screen
+        name="Newsletter"
+        getComponent={() => NewsletterScreen}
+      />
+      <TabStack.Screen name="Settings" getComponent={() => SettingsScreen} />
     </TabStack.Navigator>
   );
 }

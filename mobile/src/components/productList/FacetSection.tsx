@@ -1,26 +1,52 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Facet} from '../../catalogue/types';
+import type {Facet, ProductFilters, SpecSelection} from '../../catalogue/types';
 import {formatCount, formatInteger} from '../../utils/formatting';
 import {AppText} from '../AppText';
 import {Chip} from '../Chip';
 import {TextButton} from '../TextButton';
-import {
-  isSpecSelected,
-  selectPreviewValues,
-  toggleSpec,
-  type FilterControlProps,
-} from './filterEditing';
+import {isSpecSelected, selectPreviewValues} from './filterEditing';
 
-interface FacetSectionProps extends FilterControlProps {
+interface FacetChipProps {
+  facetKey: string;
+  value: string;
+  count: number;
+  isSelected: boolean;
+  onToggle(selection: SpecSelection): void;
+}
+
+const FacetChip = memo(function FacetChipView({
+  facetKey,
+  value,
+  count,
+  isSelected,
+  onToggle,
+}: FacetChipProps): ReactNode {
+  return (
+    <Chip
+      role="checkbox"
+      aria-label={`${value}, ${formatCount(count, 'product')}`}
+      label={value}
+      count={count}
+      isSelected={isSelected}
+      disabled={count === 0 && !isSelected}
+      onPress={() => onToggle({key: facetKey, value})}
+    />
+  );
+});
+
+interface FacetSectionProps {
   facet: Facet;
+  filters: ProductFilters;
+  /** Must be memoized. */
+  onToggle(selection: SpecSelection): void;
   onShowAll(key: string): void;
 }
 
 export function FacetSection({
   facet,
   filters,
-  onChange,
+  onToggle,
   onShowAll,
 }: FacetSectionProps): ReactNode {
   const {key, values} = facet;
@@ -31,21 +57,16 @@ export function FacetSection({
         {key}
       </AppText>
       <View style={styles.values}>
-        {previewValues.map(({value, count}) => {
-          const isSelected = isSpecSelected(filters, {key, value});
-          return (
-            <Chip
-              key={value}
-              role="checkbox"
-              aria-label={`${value}, ${formatCount(count, 'product')}`}
-              label={value}
-              count={count}
-              isSelected={isSelected}
-              disabled={count === 0 && !isSelected}
-              onPress={() => onChange(toggleSpec(filters, {key, value}))}
-            />
-          );
-        })}
+        {previewValues.map(({value, count}) => (
+          <FacetChip
+            key={value}
+            facetKey={key}
+            value={value}
+            count={count}
+            isSelected={isSpecSelected(filters, {key, value})}
+            onToggle={onToggle}
+          />
+        ))}
         {previewValues.length < values.length && (
           <TextButton
             label={`Show all ${formatInteger(values.length)}`}

@@ -5,6 +5,7 @@ import {
   type CatalogueReader,
   type ProductFilters,
   type ProductQuery,
+  type SpecSelection,
 } from '../../catalogue/types';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCatalogueRead} from '../../hooks/useCatalogue';
@@ -12,6 +13,7 @@ import {formatCount} from '../../utils/formatting';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
+import {Deferred} from '../Deferred';
 import {ScreenScrollView} from '../Screen';
 import {Sheet} from '../Sheet';
 import {Skeleton, SkeletonBlock} from '../Skeleton';
@@ -19,9 +21,11 @@ import {SwitchRow} from '../SwitchRow';
 import {TextButton} from '../TextButton';
 import {FacetSection} from './FacetSection';
 import {FacetValueList} from './FacetValueList';
+import {toggleSpec} from './filterEditing';
 import {PriceRangeFields} from './PriceRangeFields';
 
 const FACET_PAGE_SIZE = 6;
+const FIRST_PAINT_FACET_COUNT = 3;
 
 interface FiltersSheetProps {
   query: ProductQuery;
@@ -55,6 +59,22 @@ export function FiltersSheet({query, onClose}: FiltersSheetProps): ReactNode {
     ? `Show ${formatCount(summary.totalCount, 'product')}`
     : 'Show products';
   useAnnouncement(submitLabel);
+  const toggleFilter = useCallback(
+    (selection: SpecSelection) =>
+      setFilters(current => toggleSpec(current, selection)),
+    [],
+  );
+  const sections = facets
+    .slice(0, visibleFacetCount)
+    .map(facet => (
+      <FacetSection
+        key={facet.key}
+        facet={facet}
+        filters={filters}
+        onToggle={toggleFilter}
+        onShowAll={setExpandedKey}
+      />
+    ));
 
   return (
     <Sheet
@@ -111,14 +131,10 @@ export function FiltersSheet({query, onClose}: FiltersSheetProps): ReactNode {
               <SkeletonBlock height={420} />
             </Skeleton>
           )}
-          {facets.slice(0, visibleFacetCount).map(facet => (
-            <FacetSection
-              key={facet.key}
-              facet={facet}
-              onShowAll={setExpandedKey}
-              {...controlProps}
-            />
-          ))}
+          {sections.slice(0, FIRST_PAINT_FACET_COUNT)}
+          {summary && (
+            <Deferred>{sections.slice(FIRST_PAINT_FACET_COUNT)}</Deferred>
+          )}
           {facets.length > visibleFacetCount && (
             <TextButton
               label="More filters"

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import type {ProductQuery, ProductSort} from '../../catalogue/types';
 import {Chip, ChipRow} from '../Chip';
@@ -21,7 +21,10 @@ interface ListToolbarProps {
 }
 
 /** The Filters and sort chips, with their sheets. */
-export function ListToolbar({query, onChange}: ListToolbarProps): ReactNode {
+export const ListToolbar = memo(function ListToolbarView({
+  query,
+  onChange,
+}: ListToolbarProps): ReactNode {
   const {source, sort, filters} = query;
   const [openSheet, setOpenSheet] = useState<'filters' | 'sort' | null>(null);
   const filterCount = listActiveFilters(filters).length;
@@ -83,4 +86,4 @@ export function ListToolbar({query, onChange}: ListToolbarProps): ReactNode {
       </Sheet>
     </>
   );
-}
+});

@@ -14,6 +14,8 @@ export type ProductLayout = 'grid' | 'list';
 
 // FlashList would otherwise follow the first visible product to its new index after a sort.
 const FIXED_SCROLL_POSITION = {disabled: true};
+// Every row within this distance of the viewport is redrawn at each keystroke and filter.
+const DRAW_DISTANCE = 250;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0};
 
 interface ProductFlashListProps {
@@ -64,6 +66,7 @@ export function ProductFlashList({
       data={rows}
       renderItem={renderItem}
       numColumns={layout === 'grid' ? columnCount : wideColumnCount}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({viewableItems}) => {

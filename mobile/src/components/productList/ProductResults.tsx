@@ -7,6 +7,7 @@ import {
 } from '../../catalogue/types';
 import {PAGE_MARGIN} from '../../theme';
 import {Banner} from '../Banner';
+import {Deferred, SKELETON_DELAY_MS} from '../Deferred';
 import {EmptyState, ErrorState} from '../EmptyState';
 import {listActiveFilters} from './filterEditing';
 import {ListToolbar} from './ListToolbar';
@@ -54,7 +55,9 @@ export const ProductResults = memo(function ProductResultsView({
       return hasFailed ? (
         <ErrorState onRetry={retryRead} />
       ) : (
-        <ProductListSkeleton layout={layout} />
+        <Deferred delayMs={SKELETON_DELAY_MS}>
+          <ProductListSkeleton layout={layout} />
+        </Deferred>
       );
     }
     if (productWindow.result.totalCount > 0) {

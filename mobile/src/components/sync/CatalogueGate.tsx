@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {useCatalogueField, useSyncStatus} from '../../hooks/useCatalogue';
 import {EmptyState, ErrorState} from '../EmptyState';
@@ -62,9 +62,10 @@ function FirstSyncState(): ReactNode {
 
 /** Shows the first sync in place of `children` until the first products arrive, and above them until it completes. */
 export function CatalogueGate({children}: {children: ReactNode}): ReactNode {
-  const productCount = useCatalogueField('productCount');
+  // Deferring lets React mount `children` in slices while the download continues.
+  const isEmpty = useDeferredValue(useCatalogueField('productCount') === 0);
   const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
-  return productCount === 0 ? (
+  return isEmpty ? (
     <FirstSyncState />
   ) : (
     <>

@@ -11,11 +11,11 @@ export function MoreStack(): ReactNode {
   return (
     <TabStackNavigator initialRouteName="More">
       <TabStack.Screen name="More" component={MoreScreen} />
-      <TabStack.Screen name="Account" component={AccountScreen} />
-      <TabStack.Screen name="Orders" component={OrdersScreen} />
-      <TabStack.Screen name="Stores" component={StoresScreen} />
-      <TabStack.Screen name="Contact" component={ContactScreen} />
-      <TabStack.Screen name="Info" component={InfoScreen} />
+      <TabStack.Screen name="Account" getComponent={() => AccountScreen} />
+      <TabStack.Screen name="Orders" getComponent={() => OrdersScreen} />
+      <TabStack.Screen name="Stores" getComponent={() => StoresScreen} />
+      <TabStack.Screen name="Contact" getComponent={() => ContactScreen} />
+      <TabStack.Screen name="Info" getComponent={() => InfoScreen} />
     </TabStackNavigator>
   );
 }

@@ -1,4 +1,5 @@
-import {useEffect, type ReactNode} from 'react';
+import {memo, useEffect, type ReactNode} from 'react';
+import {Deferred, SKELETON_DELAY_MS} from '../../components/Deferred';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {FavouriteButton} from '../../components/product/FavouriteButton';
@@ -36,7 +37,11 @@ function LinkedProducts({
   );
 }
 
-function ProductDetails({product}: {product: PricedProduct}): ReactNode {
+const ProductDetails = memo(function ProductDetailsView({
+  product,
+}: {
+  product: PricedProduct;
+}): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(productViewed(product.id));
@@ -44,12 +49,14 @@ function ProductDetails({product}: {product: PricedProduct}): ReactNode {
   return (
     <ScreenScrollView contentContainerStyle={widthStyles.full}>
       <ProductOverview product={product} />
-      <Specifications product={product} />
-      <LinkedProducts title="Related" ids={product.relatedIds} />
-      <LinkedProducts title="Alternatives" ids={product.alternativeIds} />
+      <Deferred>
+        <Specifications product={product} />
+        <LinkedProducts title="Related" ids={product.relatedIds} />
+        <LinkedProducts title="Alternatives" ids={product.alternativeIds} />
+      </Deferred>
     </ScreenScrollView>
   );
-}
+});
 
 export function ProductDetailScreen({
   route,
@@ -68,7 +75,11 @@ export function ProductDetailScreen({
 
   function renderMissingState(): ReactNode {
     if (isLoading || refresh.isPending) {
-      return <ProductDetailSkeleton />;
+      return (
+        <Deferred delayMs={SKELETON_DELAY_MS}>
+          <ProductDetailSkeleton />
+        </Deferred>
+      );
     }
     if (refresh.hasFailed) {
       return <ErrorState onRetry={refresh.retryRefresh} />;

@@ -1,4 +1,5 @@
 import {
+  memo,
   useCallback,
   useDeferredValue,
   useMemo,
@@ -40,6 +41,38 @@ function NoResults(): ReactNode {
 
 const NO_RESULTS = <NoResults />;
 
+interface SearchBodyProps {
+  text: string;
+  onSelectQuery(text: string): void;
+  onProductOpen(): void;
+}
+
+const SearchBody = memo(function SearchBodyView({
+  text,
+  onSelectQuery,
+  onProductOpen,
+}: SearchBodyProps): ReactNode {
+  const source = useMemo<ProductSource>(() => ({type: 'search', text}), [text]);
+  useRemoteCodeLookup(text);
+  return (
+    <CatalogueGate>
+      {text === '' ? (
+        <SearchSuggestions onSelectQuery={onSelectQuery} />
+      ) : (
+        <>
+          <OfflineBanner offlineLabel="Offline results" />
+          <ProductResults
+            source={source}
+            layout="list"
+            emptyState={NO_RESULTS}
+            onProductOpen={onProductOpen}
+          />
+        </>
+      )}
+    </CatalogueGate>
+  );
+});
+
 export function SearchScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const [inputText, setInputText] = useState('');
@@ -49,14 +82,11 @@ export function SearchScreen(): ReactNode {
     () => dispatch(querySubmitted(inputTextRef.current)),
     [dispatch],
   );
-  const text = useDeferredValue(inputText.trim());
-  const source = useMemo<ProductSource>(() => ({type: 'search', text}), [text]);
-  useRemoteCodeLookup(text);
-
-  function changeText(nextText: string): void {
+  const changeText = useCallback((nextText: string) => {
     inputTextRef.current = nextText;
     setInputText(nextText);
-  }
+  }, []);
+  const text = useDeferredValue(inputText.trim());
 
   return (
     <Screen>
@@ -71,21 +101,11 @@ export function SearchScreen(): ReactNode {
           />
         }
       />
-      <CatalogueGate>
-        {text === '' ? (
-          <SearchSuggestions onSelectQuery={changeText} />
-        ) : (
-          <>
-            <OfflineBanner offlineLabel="Offline results" />
-            <ProductResults
-              source={source}
-              layout="list"
-              emptyState={NO_RESULTS}
-              onProductOpen={saveQuery}
-            />
-          </>
-        )}
-      </CatalogueGate>
+      <SearchBody
+        text={text}
+        onSelectQuery={changeText}
+        onProductOpen={saveQuery}
+      />
     </Screen>
   );
 }
