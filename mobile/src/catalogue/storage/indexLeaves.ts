@@ -4,7 +4,8 @@ import {serializeShard} from './shardStore';
 
 /** In code units of keys and postings. */
 const TARGET_LEAF_SIZE = 16_000;
-const WRITE_BATCH_SIZE = 32;
+/** A frequent term has a leaf many times the target size, and one batch is written in one task. */
+const WRITE_BATCH_SIZE = 8;
 
 /** A run of consecutive keys, with the encoded postings of each. */
 export interface Leaf {

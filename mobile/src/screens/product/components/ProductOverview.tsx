@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {PricedProduct} from '../../../catalogue/types';
+import {Deferred} from '../../../components/Deferred';
 import {useWideColumnCount} from '../../../hooks/useColumnCount';
 import {BLOCK_GAP, PAGE_MARGIN} from '../../../theme';
 import {ImagePager} from './ImagePager';
@@ -34,7 +35,9 @@ export function ProductOverview({
       </View>
       <View style={[styles.stack, isSplit && styles.textColumn]}>
         <ProductHeading product={product} />
-        <PriceHistoryCard product={product} />
+        <Deferred>
+          <PriceHistoryCard product={product} />
+        </Deferred>
       </View>
     </View>
   );
