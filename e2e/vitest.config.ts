@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: './support/globalSetup.ts',
     // Each worker runs a browser, a server and a pool of database connections.
     maxWorkers: 2,
+    isolate: false,
     testTimeout: 180_000,
     hookTimeout: 180_000,
   },

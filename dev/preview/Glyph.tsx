@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 export type GlyphName = keyof typeof glyphMap;
 
-export function getGlyphCharacter(name: GlyphName): string {
+function getGlyphCharacter(name: GlyphName): string {
   return String.fromCodePoint(glyphMap[name]);
 }
 

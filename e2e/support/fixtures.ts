@@ -4,7 +4,7 @@ import {test as baseTest} from 'vitest';
 import type {CameraBarcode} from './barcodeVideo';
 import {collectConsoleProblems} from './consoleProblems';
 import {CACHE_DIRECTORY} from './directories';
-import {launchChromium} from './launchChromium';
+import {launchTestChromium} from './launchChromium';
 import {createPhonePage, launchApp, type App, type AppOptions} from './openApp';
 import {saveFailureReport} from './screenshots';
 import {startShop, type Shop} from './startShop';
@@ -31,7 +31,7 @@ async function launchChromiumWithCamera(barcode: CameraBarcode) {
     `camera-${process.env.VITEST_POOL_ID}.y4m`,
   );
   await writeBarcodeVideo(barcode, videoPath);
-  return launchChromium(videoPath);
+  return launchTestChromium(videoPath);
 }
 
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
@@ -46,7 +46,7 @@ export const test = baseTest.extend<Fixtures>({
   ],
   browser: [
     async ({}, use) => {
-      const browser = await launchChromium();
+      const browser = await launchTestChromium();
       await use(browser);
       await browser.close();
     },

@@ -41,15 +41,7 @@ export function findChromium() {
   return executablePath;
 }
 
-/** `cameraVideoPath` is a Y4M file that replaces the webcam. Without it, pages get no camera. */
-export function launchChromium(cameraVideoPath?: string) {
-  const cameraArguments = cameraVideoPath
-    ? [
-        '--use-fake-ui-for-media-stream',
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${cameraVideoPath}`,
-      ]
-    : ['--deny-permission-prompts'];
+export function launchChromium(extraArguments: string[] = []) {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -58,7 +50,23 @@ export function launchChromium(cameraVideoPath?: string) {
       '--host-resolver-rules=MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--disable-gpu',
       `--disable-features=${DISABLED_FEATURES.join()}`,
-      ...cameraArguments,
+      ...extraArguments,
     ],
   });
+}
+
+/** `cameraVideoPath` is a Y4M file that replaces the webcam. Without it, pages get no camera. */
+export function launchTestChromium(cameraVideoPath?: string) {
+  const cameraArguments = cameraVideoPath
+    ? [
+        '--use-fake-ui-for-media-stream',
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraVideoPath}`,
+      ]
+    : ['--deny-permission-prompts'];
+  // A test's page closes before V8's optimizing compilers repay their CPU time.
+  return launchChromium([
+    '--js-flags=--no-turbofan --no-maglev',
+    ...cameraArguments,
+  ]);
 }

@@ -57,6 +57,10 @@ export async function createPhonePage(
     },
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // With these methods, React's development build records profiling data for every element.
+  await context.addInitScript(() => {
+    Object.assign(console, {createTask: undefined, timeStamp: undefined});
+  });
   return context.newPage();
 }
 

@@ -40,13 +40,11 @@ export function postOffer(
   productId: string,
   overrides: object = {},
 ) {
-  return server.admin
-    .post('/admin/web-offers')
-    .send({
-      productId,
-      title: 'Offer',
-      offerPrice: 80,
-      validUntil: '2999-01-01',
-      ...overrides,
-    });
+  return server.admin.post('/admin/web-offers').send({
+    productId,
+    title: 'Offer',
+    offerPrice: 80,
+    validUntil: '2999-01-01',
+    ...overrides,
+  });
 }

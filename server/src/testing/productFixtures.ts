@@ -7,7 +7,7 @@ import type {ProductRecord} from '../modules/products/productEdits';
 import {upsertProducts} from '../modules/products/upsertProducts';
 
 /** Returns an orderable product that costs €100.00 unless `overrides` says otherwise. */
-export function buildProduct(
+function buildProduct(
   overrides: Partial<ProductRecord> & Pick<ProductRecord, 'categoryId'>,
 ): ProductRecord {
   const id = generateId();

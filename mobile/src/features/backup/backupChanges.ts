@@ -1,4 +1,8 @@
-import {settingsSchema, type BackupUpdate, type Settings} from '@voltagora/domain';
+import {
+  settingsSchema,
+  type BackupUpdate,
+  type Settings,
+} from '@voltagora/domain';
 
 // The settings slice also holds redux-persist's own key.
 const SETTING_NAMES = settingsSchema.keyof().options;
@@ -19,7 +23,9 @@ export function diffSettings(
   baseline: Partial<Settings>,
 ): Partial<Settings> {
   return Object.fromEntries(
-    SETTING_NAMES.filter(name => name in settings && settings[name] !== baseline[name]).map(name => [name, settings[name]]),
+    SETTING_NAMES.filter(
+      name => name in settings && settings[name] !== baseline[name],
+    ).map(name => [name, settings[name]]),
   );
 }
 

@@ -117,15 +117,13 @@ test('delivers a message that was queued while the channel connection was down',
 
 test('delivers a broadcast that spans several read batches', async () => {
   const {db, getNow} = server.context;
-  await db
-    .insert(devices)
-    .values(
-      Array.from({length: MAX_MESSAGE_BATCH_SIZE * 2}, (_, index) => ({
-        tokenHash: `hash-${index}`,
-        pushEnabled: true,
-        lastSeenAt: getNow(),
-      })),
-    );
+  await db.insert(devices).values(
+    Array.from({length: MAX_MESSAGE_BATCH_SIZE * 2}, (_, index) => ({
+      tokenHash: `hash-${index}`,
+      pushEnabled: true,
+      lastSeenAt: getNow(),
+    })),
+  );
   const {messages} = await connectSocket(
     secondServer,
     (await registerDevice(server)).token,
