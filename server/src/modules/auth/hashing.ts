@@ -1,10 +1,9 @@
 import {createHash, createHmac} from 'node:crypto';
-import {argon2id, hash, verify} from 'argon2';
+import {hash, verify} from '@node-rs/argon2';
 import type {ServerContext} from '../../context';
 
-// OWASP's recommended argon2id parameters: 19 MiB, two passes, one lane.
+// OWASP's parameters for argon2id, the library's default algorithm: 19 MiB, two passes, one lane.
 const ARGON2_OPTIONS = {
-  type: argon2id,
   memoryCost: 19_456,
   timeCost: 2,
   parallelism: 1,
