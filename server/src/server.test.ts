@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {createServerContext} from './context';
 import {isDatabaseUnavailable} from './db/errors';
 import {ADVISORY_LOCK_KEYS} from './db/locks';
@@ -120,6 +120,28 @@ test('answers reads while more devices wait for alert evaluation than the pool h
 
   releaseLock();
   await Promise.all([response, registrations]);
+});
+
+test('answers reads while more token revocations wait for alert evaluation than the pool has connections', async () => {
+  const server = await startServerForTest();
+  const {config, pool} = server.context;
+  const {id} = await saveProduct(server.context);
+  const {response, releaseLock} = await startBlockedRequest(server, id);
+  const connectSpy = vi.spyOn(pool, 'connect');
+  const deviceCount = config.databasePoolSize * 2;
+  const revocations = Promise.all(
+    Array.from({length: deviceCount}, () =>
+      createDeviceClient(server).api.delete('/device').expect(204),
+    ),
+  );
+  await expect
+    .poll(() => connectSpy.mock.calls.length, POLL_OPTIONS)
+    .toBeGreaterThanOrEqual(deviceCount);
+
+  await server.api.get('/catalogue').expect(200);
+
+  releaseLock();
+  await Promise.all([response, revocations]);
 });
 
 test('finishes a running request before it closes', async () => {

@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {ApiError} from '../../http/ApiError';
-import {lockAlertEvaluation} from '../alerts/evaluation';
+import {runWithEvaluationLock} from '../alerts/evaluation';
 import type {Customer} from '../auth/accessToken';
 import {hashPassword, verifyPassword} from '../auth/hashing';
 import {PASSWORD_CHECK_LIMIT} from '../auth/limits';
@@ -65,8 +65,7 @@ export async function changePassword(
 ): Promise<void> {
   const user = await verifyCurrentPassword(context, userId, currentPassword);
   const passwordHash = await hashPassword(newPassword);
-  await context.db.transaction(async tx => {
-    await lockAlertEvaluation(tx);
+  await runWithEvaluationLock(context.db, async tx => {
     await lockVerifiedUser(tx, user);
     await tx.update(users).set({passwordHash}).where(eq(users.id, userId));
     await deleteResetCode(context, tx, user.email);
@@ -81,8 +80,7 @@ export async function deleteAccount(
   password: string,
 ): Promise<void> {
   const user = await verifyCurrentPassword(context, userId, password);
-  await context.db.transaction(async tx => {
-    await lockAlertEvaluation(tx);
+  await runWithEvaluationLock(context.db, async tx => {
     await lockVerifiedUser(tx, user);
     await deleteResetCode(context, tx, user.email);
     // Other transactions lock an order, then devices, then the user's key. The cascade alone would

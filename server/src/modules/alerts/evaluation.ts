@@ -89,24 +89,23 @@ export async function evaluateAlerts(
 }
 
 /**
- * Call first in a transaction that changes alerts or devices. Without it, an alert and a price
- * drop that commit at the same time would each miss the other.
+ * Runs a transaction that changes alerts or devices. Without the lock, an alert and a price drop
+ * that commit at the same time would each miss the other.
  */
-export async function lockAlertEvaluation(tx: Transaction): Promise<void> {
-  await tx.execute(
-    sql`select pg_advisory_xact_lock_shared(${ADVISORY_LOCK_KEYS.alertEvaluation})`,
-  );
-}
-
-/**
- * Resolves once `lockAlertEvaluation` would not block. It polls, so that the many devices that
- * wait for a large import do not hold every pooled connection.
- */
-export async function waitForAlertEvaluation(db: Database): Promise<void> {
-  const query = sql`select where pg_try_advisory_xact_lock_shared(${ADVISORY_LOCK_KEYS.alertEvaluation})`;
-  while ((await db.execute(query)).rowCount === 0) {
+export async function runWithEvaluationLock<Result>(
+  db: Database,
+  applyChanges: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const lockKey = ADVISORY_LOCK_KEYS.alertEvaluation;
+  // Polling first keeps the requests that wait for a large import from holding every pooled connection.
+  const probe = sql`select where pg_try_advisory_xact_lock_shared(${lockKey})`;
+  while ((await db.execute(probe)).rowCount === 0) {
     await setTimeout(LOCK_POLL_INTERVAL_MS);
   }
+  return db.transaction(async tx => {
+    await tx.execute(sql`select pg_advisory_xact_lock_shared(${lockKey})`);
+    return applyChanges(tx);
+  });
 }
 
 /** Evaluates every alert on `productIds`. Changes to alerts wait until `tx` ends. */

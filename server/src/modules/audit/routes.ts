@@ -1,5 +1,6 @@
 import {instantSchema} from '@voltagora/domain';
 import {z} from 'zod';
+import {createPage} from '../../db/paging';
 import {defineRoute} from '../../http/route';
 import {listAuditEntries} from './service';
 import {auditEntries} from './tables';
@@ -28,12 +29,14 @@ export const auditRoutes = [
       nextCursor: z.string().nullable(),
     }),
     async handle({context, query: {cursor, limit}}) {
-      const rows = await listAuditEntries(context.db, cursor, limit + 1);
+      const {rows, nextCursor} = createPage(
+        await listAuditEntries(context.db, cursor, limit + 1),
+        limit,
+        row => row.id,
+      );
       return {
-        entries: rows
-          .slice(0, limit)
-          .map(row => ({...row, at: row.at.toISOString()})),
-        nextCursor: rows.length > limit ? String(rows[limit - 1]?.id) : null,
+        entries: rows.map(row => ({...row, at: row.at.toISOString()})),
+        nextCursor,
       };
     },
   }),

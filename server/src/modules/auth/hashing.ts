@@ -1,6 +1,5 @@
-import {createHash, createHmac} from 'node:crypto';
+import {createHash} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
-import type {ServerContext} from '../../context';
 
 // OWASP's parameters for argon2id, the library's default algorithm: 19 MiB, two passes, one lane.
 const ARGON2_OPTIONS = {
@@ -31,15 +30,4 @@ export async function verifyPassword(
 /** Unkeyed, so that sessions survive a change of JWT_SECRET. */
 export function hashRefreshToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('base64url');
-}
-
-/** Returns an HMAC of `value`, which a copy of the database is not enough to compute or reverse. */
-export function computeKeyedHash(
-  {config}: ServerContext,
-  purpose: string,
-  value: string,
-): string {
-  return createHmac('sha256', config.jwtSecret)
-    .update(`${purpose}:${value}`)
-    .digest('base64url');
 }

@@ -9,11 +9,12 @@ import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {ApiError} from '../../http/ApiError';
 import {defineJob, enqueueJob} from '../../jobs/job';
+import {computeKeyedHash} from '../../keyedHash';
 import {users} from '../account/tables';
 import {findUserByEmail} from '../account/users';
-import {lockAlertEvaluation} from '../alerts/evaluation';
+import {runWithEvaluationLock} from '../alerts/evaluation';
 import {consumeRateLimit} from '../rateLimits/service';
-import {computeKeyedHash, hashPassword} from './hashing';
+import {hashPassword} from './hashing';
 import {RESET_REQUEST_LIMIT} from './limits';
 import {clearLoginAttempts} from './loginAttempts';
 import {renderResetMail} from './resetMail';
@@ -138,8 +139,7 @@ export async function confirmPasswordReset(
   }
   await clearLoginAttempts(context, email, clientAddress);
   const passwordHash = await hashPassword(password);
-  await context.db.transaction(async tx => {
-    await lockAlertEvaluation(tx);
+  await runWithEvaluationLock(context.db, async tx => {
     const [user] = await tx
       .update(users)
       .set({passwordHash})

@@ -5,11 +5,12 @@ import type {ServerContext} from '../../context';
 import type {QueryExecutor, Transaction} from '../../db/database';
 import {generateId} from '../../db/ids';
 import {ApiError} from '../../http/ApiError';
+import {computeKeyedHash} from '../../keyedHash';
 import type {UserRow} from '../account/tables';
 import {getUser, toUser} from '../account/users';
 import {devices} from '../devices/tables';
 import {signAccessToken} from './accessToken';
-import {computeKeyedHash, hashRefreshToken} from './hashing';
+import {hashRefreshToken} from './hashing';
 import {
   refreshTokens,
   sessions,
@@ -25,7 +26,7 @@ function calculateSessionExpiry(now: Date): Date {
 }
 
 /** The condition on `sessions` for the session that issued the token of `tokenHash`. */
-function hasRefreshToken(executor: QueryExecutor, tokenHash: string): SQL {
+function matchIssuingSession(executor: QueryExecutor, tokenHash: string): SQL {
   return inArray(
     sessions.id,
     executor
@@ -121,7 +122,7 @@ async function rotateTokens(
   const [session] = await tx
     .select()
     .from(sessions)
-    .where(hasRefreshToken(tx, tokenHash))
+    .where(matchIssuingSession(tx, tokenHash))
     .for('update');
   const [token] = await tx
     .select()
@@ -166,12 +167,12 @@ export async function endSession(
 ): Promise<void> {
   await executor
     .delete(sessions)
-    .where(hasRefreshToken(executor, hashRefreshToken(refreshToken)));
+    .where(matchIssuingSession(executor, hashRefreshToken(refreshToken)));
 }
 
 /**
  * Also unregisters the devices of those sessions, because a device token alone reads push messages.
- * `tx` must have called `lockAlertEvaluation`.
+ * `tx` must come from `runWithEvaluationLock`.
  */
 export async function endUserSessions(
   tx: Transaction,

@@ -1,4 +1,5 @@
 import {DateTime} from 'luxon';
+import {parseZonedTime} from '../../time';
 import type {CatalogueWrite} from './writeCatalogue';
 
 type Clock = Pick<CatalogueWrite, 'now' | 'config'>;
@@ -13,15 +14,7 @@ export function calculateStartsAt(
   validFrom: string | null | undefined,
 ): Date {
   const start = validFrom
-    ? DateTime.fromISO(validFrom, {zone: config.retailerTimeZone}).toJSDate()
+    ? parseZonedTime(validFrom, config.retailerTimeZone)
     : now;
   return start > now ? start : now;
-}
-
-/** Returns the first instant after the date `validUntil` in the retailer's time zone. */
-export function calculateExpiresAt({config}: Clock, validUntil: string): Date {
-  return DateTime.fromISO(validUntil, {zone: config.retailerTimeZone})
-    .plus({days: 1})
-    .startOf('day')
-    .toJSDate();
 }

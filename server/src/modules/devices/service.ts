@@ -3,11 +3,7 @@ import {and, eq, lt, notExists} from 'drizzle-orm';
 import type {ServerContext} from '../../context';
 import type {Transaction} from '../../db/database';
 import {subtractDays} from '../../time';
-import {
-  evaluateAlerts,
-  lockAlertEvaluation,
-  waitForAlertEvaluation,
-} from '../alerts/evaluation';
+import {evaluateAlerts, runWithEvaluationLock} from '../alerts/evaluation';
 import {
   lockAccountAlerts,
   matchOwnedAlerts,
@@ -46,9 +42,7 @@ export async function runDeviceTransaction<Result>(
   ) {
     await consumeRateLimit(context, NEW_DEVICE_LIMIT, clientAddress);
   }
-  await waitForAlertEvaluation(context.db);
-  return context.db.transaction(async tx => {
-    await lockAlertEvaluation(tx);
+  return runWithEvaluationLock(context.db, async tx => {
     const lastSeenAt = context.getNow();
     const [device] = await tx
       .insert(devices)
@@ -109,8 +103,7 @@ export function deleteDevice(
   {db}: ServerContext,
   tokenHash: string,
 ): Promise<void> {
-  return db.transaction(async tx => {
-    await lockAlertEvaluation(tx);
+  return runWithEvaluationLock(db, async tx => {
     await tx.delete(devices).where(eq(devices.tokenHash, tokenHash));
   });
 }

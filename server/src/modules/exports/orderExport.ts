@@ -2,8 +2,9 @@ import type {OrderStatus} from '@voltagora/domain';
 import {and, eq, gt, gte, lt} from 'drizzle-orm';
 import {DateTime} from 'luxon';
 import type {ServerContext} from '../../context';
-import {users} from '../account/tables';
+import {calculateDayEnd, parseZonedTime} from '../../time';
 import {
+  ORDER_RECORD_FIELDS,
   toAdminOrder,
   type AdminOrder,
   type OrderRecord,
@@ -86,22 +87,14 @@ async function* generatePages(
 ): AsyncGenerator<CsvCell[][]> {
   const condition = and(
     status && eq(orders.status, status),
-    from
-      ? gte(orders.createdAt, DateTime.fromISO(from, {zone}).toJSDate())
-      : undefined,
-    to
-      ? lt(
-          orders.createdAt,
-          DateTime.fromISO(to, {zone}).plus({days: 1}).toJSDate(),
-        )
-      : undefined,
+    from ? gte(orders.createdAt, parseZonedTime(from, zone)) : undefined,
+    to ? lt(orders.createdAt, calculateDayEnd(to, zone)) : undefined,
   );
 
   function selectPage(previousSequenceNumber = 0): Promise<OrderRecord[]> {
     return db
-      .select({row: orders, customerEmail: users.email})
+      .select(ORDER_RECORD_FIELDS)
       .from(orders)
-      .leftJoin(users, eq(users.id, orders.userId))
       .where(and(condition, gt(orders.sequenceNumber, previousSequenceNumber)))
       .orderBy(orders.sequenceNumber)
       .limit(EXPORT_PAGE_SIZE);

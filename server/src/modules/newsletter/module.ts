@@ -1,7 +1,4 @@
 import type {ServerModule} from '../serverModule';
-import {newsletterDocumentRoute} from './documentRoute';
 import {newsletterRoutes} from './routes';
 
-export const newsletterModule: ServerModule = {
-  routes: [newsletterDocumentRoute, ...newsletterRoutes],
-};
+export const newsletterModule: ServerModule = {routes: newsletterRoutes};

@@ -1,6 +1,7 @@
 import {
   instantSchema,
   newsletterIssueSchema,
+  type NewsletterDocument,
   type NewsletterIssue,
 } from '@voltagora/domain';
 import {and, desc, eq, getTableColumns, not, type SQL} from 'drizzle-orm';
@@ -77,4 +78,20 @@ export async function getIssueHtml(
     MEDIA_REFERENCE_PATTERN,
     path => toAbsoluteUrl(path, publicUrl),
   );
+}
+
+export async function getIssueDocument(
+  executor: QueryExecutor,
+  publicUrl: string,
+  id: string,
+): Promise<NewsletterDocument> {
+  const [issue] = await listPublishedIssues(
+    executor,
+    publicUrl,
+    eq(newsletterIssues.id, id),
+  );
+  return {
+    ...requireFound(issue, `newsletter issue ${id}`),
+    html: await getIssueHtml(executor, publicUrl, id),
+  };
 }

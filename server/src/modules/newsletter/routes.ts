@@ -1,4 +1,8 @@
-import {createTextSchema, newsletterIssueSchema} from '@voltagora/domain';
+import {
+  createTextSchema,
+  newsletterDocumentSchema,
+  newsletterIssueSchema,
+} from '@voltagora/domain';
 import {z} from 'zod';
 import {ContentReply} from '../../http/replies';
 import {defineRoute} from '../../http/route';
@@ -9,7 +13,12 @@ import {
 } from '../../http/validation';
 import {deleteRow} from '../catalogue/deleteRows';
 import {writeCatalogue} from '../catalogue/writeCatalogue';
-import {adminIssueSchema, getIssueHtml, listIssues} from './queries';
+import {
+  adminIssueSchema,
+  getIssueDocument,
+  getIssueHtml,
+  listIssues,
+} from './queries';
 import {createNewsletterIssue, updateNewsletterIssue} from './service';
 import {newsletterIssues} from './tables';
 
@@ -38,6 +47,17 @@ const issueInputSchema = z.strictObject({
 });
 
 export const newsletterRoutes = [
+  // The app saves this JSON, because it cannot distinguish bare HTML from a captive portal's page.
+  defineRoute({
+    method: 'get',
+    path: '/newsletter-issues/:id',
+    summary: 'Get a published newsletter issue with its HTML',
+    auth: 'none',
+    params: idParamsSchema,
+    response: newsletterDocumentSchema,
+    handle: ({context: {db, config}, params}) =>
+      getIssueDocument(db, config.publicUrl, params.id),
+  }),
   defineRoute({
     method: 'get',
     path: '/newsletter-issues/:id/html',

@@ -1,10 +1,13 @@
 import {formatPrice} from '@voltagora/domain';
-import {and, eq, not} from 'drizzle-orm';
+import {and, eq, lt, not} from 'drizzle-orm';
 import {getRetailerTime} from '../catalogue/retailerTime';
 import type {CatalogueWrite} from '../catalogue/writeCatalogue';
 import {queueBroadcastMessage} from '../notifications/queue';
 import type {PushContent} from '../notifications/tables';
-import {isOfferRunning} from '../prices/effectivePrice';
+import {
+  matchRunningOffers,
+  selectEffectivePriceCents,
+} from '../prices/effectivePrice';
 import {products} from '../products/tables';
 import {offerAnnouncements, webOffers} from './tables';
 
@@ -53,7 +56,10 @@ export async function announceNewOffers(write: CatalogueWrite): Promise<void> {
       and(
         eq(products.id, webOffers.productId),
         not(webOffers.isAnnounced),
-        isOfferRunning(now),
+        matchRunningOffers(now),
+        // The app lists only an offer that sets its product's price.
+        lt(webOffers.offerPriceCents, products.priceCents),
+        eq(webOffers.offerPriceCents, selectEffectivePriceCents(now)),
       ),
     )
     .returning({

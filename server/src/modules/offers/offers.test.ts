@@ -175,11 +175,12 @@ test('starts the 90-day history with the price in force then, and records a dele
 });
 
 test('announces new offers at most once a day, and the remainder the next morning', async () => {
-  const {server, productId} = await startShop('2030-01-01T10:00:00Z');
+  const {server} = await startShop('2030-01-01T10:00:00Z');
   const device = await registerDevice(server);
   const silentDevice = await registerDevice(server, {pushEnabled: false});
   for (const offerPrice of [90, 80, 70]) {
-    await postOffer(server, productId, {offerPrice}).expect(201);
+    const {id} = await saveProduct(server.context);
+    await postOffer(server, id, {offerPrice}).expect(201);
   }
 
   await advanceTo(server, '2030-01-01T15:00:00Z');
@@ -193,6 +194,20 @@ test('announces new offers at most once a day, and the remainder the next mornin
     {type: 'new_offers', title: '2 new offers', data: {offerCount: 2}},
   ]);
   expect(await silentDevice.listMessages()).toEqual([]);
+});
+
+test('announces only an offer that sets the effective price', async () => {
+  const {server, productId} = await startShop('2030-01-01T10:00:00Z');
+  const device = await registerDevice(server);
+  for (const offerPrice of [120, 100, 70, 80]) {
+    await postOffer(server, productId, {offerPrice}).expect(201);
+  }
+
+  await advanceTo(server, '2030-01-02T10:00:00Z');
+
+  expect(await device.listMessages()).toMatchObject([
+    {body: expect.stringContaining('€70.00'), data: {offerCount: 1}},
+  ]);
 });
 
 test('computes the same effective price in SQL as the domain rule', async () => {

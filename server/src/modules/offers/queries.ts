@@ -6,7 +6,7 @@ import {
   getPublicationStatus,
   publicationStatusSchema,
 } from '../catalogue/publicationStatus';
-import {isOfferRunning} from '../prices/effectivePrice';
+import {matchRunningOffers} from '../prices/effectivePrice';
 import {webOffers} from './tables';
 
 export const adminOfferSchema = webOfferWireSchema.extend({
@@ -45,7 +45,7 @@ export async function listRunningOffers(
   const offers = await listOffers(
     executor,
     now,
-    and(isOfferRunning(now), condition),
+    and(matchRunningOffers(now), condition),
   );
   return offers.map(({status, ...offer}) => offer);
 }

@@ -2,8 +2,9 @@ import {REFERENCE_PRICE_DAY_COUNT, type WebOffer} from '@voltagora/domain';
 import {and, eq, gt, lte, not, sql} from 'drizzle-orm';
 import {generateId} from '../../db/ids';
 import {createValidationError, requireFound} from '../../http/ApiError';
+import {calculateDayEnd} from '../../time';
 import {deleteRow, deleteRows} from '../catalogue/deleteRows';
-import {calculateExpiresAt, calculateStartsAt} from '../catalogue/retailerTime';
+import {calculateStartsAt} from '../catalogue/retailerTime';
 import type {CatalogueWrite} from '../catalogue/writeCatalogue';
 import {recordPricePoints, matchPricePointsFrom} from '../prices/service';
 import {isProductLive} from '../products/queries';
@@ -84,7 +85,10 @@ export async function createWebOffer(
   {validFrom, ...input}: WebOfferInput,
 ): Promise<AdminOffer> {
   const startsAt = calculateStartsAt(write, validFrom);
-  const expiresAt = calculateExpiresAt(write, input.validUntil);
+  const expiresAt = calculateDayEnd(
+    input.validUntil,
+    write.config.retailerTimeZone,
+  );
   if (expiresAt <= startsAt) {
     throw createValidationError([
       {field: 'validUntil', message: 'must not be before today or validFrom'},

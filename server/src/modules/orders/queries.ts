@@ -1,6 +1,7 @@
 import type {Order, OrderStatus} from '@voltagora/domain';
 import {and, desc, eq, lt, or, sql, type SQL} from 'drizzle-orm';
 import type {QueryExecutor, Transaction} from '../../db/database';
+import {createPage} from '../../db/paging';
 import {definePreparedQuery} from '../../db/preparedQuery';
 import {requireFound} from '../../http/ApiError';
 import {formatOrderNumber, parseOrderNumber} from './orderNumber';
@@ -81,7 +82,7 @@ function encodeSelector({
   };
 }
 
-const RECORD_FIELDS = {
+export const ORDER_RECORD_FIELDS = {
   row: orders,
   customerEmail: sql<
     string | null
@@ -90,7 +91,7 @@ const RECORD_FIELDS = {
 
 const getRecordQuery = definePreparedQuery(db =>
   db
-    .select(RECORD_FIELDS)
+    .select(ORDER_RECORD_FIELDS)
     .from(orders)
     .where(MATCHES_SELECTOR)
     .prepare('select_order'),
@@ -157,18 +158,17 @@ async function selectPage<Item>(
     ? lt(orders.sequenceNumber, Number(cursor))
     : undefined;
   const records = await executor
-    .select(RECORD_FIELDS)
+    .select(ORDER_RECORD_FIELDS)
     .from(orders)
     .where(and(condition, isAfterCursor))
     .orderBy(desc(orders.sequenceNumber))
     .limit(limit + 1);
-  return {
-    orders: records.slice(0, limit).map(mapRecord),
-    nextCursor:
-      records.length > limit
-        ? String(records[limit - 1]?.row.sequenceNumber)
-        : null,
-  };
+  const {rows, nextCursor} = createPage(
+    records,
+    limit,
+    record => record.row.sequenceNumber,
+  );
+  return {orders: rows.map(mapRecord), nextCursor};
 }
 
 /** Newest first. */

@@ -1,7 +1,7 @@
 import {sql, type Placeholder, type SQL} from 'drizzle-orm';
 
 /** The condition on `web_offers` for an offer that is running at `now`. */
-export function isOfferRunning(now: Date | Placeholder): SQL {
+export function matchRunningOffers(now: Date | Placeholder): SQL {
   return sql`(web_offers.is_published and not web_offers.is_deleted and web_offers.expires_at > ${now})`;
 }
 
@@ -14,6 +14,6 @@ export function selectEffectivePriceCents(
 ): SQL<number> {
   return sql<number>`least(products.price_cents, (
     select min(web_offers.offer_price_cents) from web_offers
-    where web_offers.product_id = products.id and ${isOfferRunning(now)}
+    where web_offers.product_id = products.id and ${matchRunningOffers(now)}
   ))`;
 }

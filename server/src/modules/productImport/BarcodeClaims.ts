@@ -1,8 +1,6 @@
 import {normalizeBarcode} from '@voltagora/domain';
-import {eq} from 'drizzle-orm';
-import {isAnyOf} from '../../db/batches';
 import type {Transaction} from '../../db/database';
-import {productBarcodes, products} from '../products/tables';
+import {findBarcodeOwners} from '../products/barcodes';
 import {appendValue} from '../spreadsheets/multimap';
 import type {ImportPlan, PlannedProduct} from './ImportPlan';
 
@@ -27,17 +25,10 @@ export class BarcodeClaims {
     const claims = plannedProducts.flatMap(product =>
       (product.barcodes ?? []).map(barcode => ({product, barcode})),
     );
-    const keys = claims.map(({barcode}) => normalizeBarcode(barcode));
-    const owners = await tx
-      .select({
-        key: productBarcodes.barcodeKey,
-        id: products.id,
-        code: products.code,
-      })
-      .from(productBarcodes)
-      .innerJoin(products, eq(products.id, productBarcodes.productId))
-      .where(isAnyOf(productBarcodes.barcodeKey, keys));
-    const ownersByKey = new Map(owners.map(owner => [owner.key, owner]));
+    const ownersByKey = await findBarcodeOwners(
+      tx,
+      claims.map(({barcode}) => barcode),
+    );
     for (const claim of claims) {
       const key = normalizeBarcode(claim.barcode);
       const owner = ownersByKey.get(key);

@@ -1,8 +1,22 @@
 import {normalizeBarcode, type Product} from '@voltagora/domain';
-import {sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {isAnyOf, splitIntoBatches} from '../../db/batches';
 import type {Transaction} from '../../db/database';
-import {productBarcodes} from './tables';
+import {productBarcodes, products} from './tables';
+
+/** Returns the product that has each of `barcodes`, keyed by `normalizeBarcode`. */
+export async function findBarcodeOwners(
+  tx: Transaction,
+  barcodes: readonly string[],
+): Promise<Map<string, Pick<Product, 'id' | 'code'>>> {
+  const {barcodeKey, productId} = productBarcodes;
+  const rows = await tx
+    .select({barcodeKey, id: products.id, code: products.code})
+    .from(productBarcodes)
+    .innerJoin(products, eq(products.id, productId))
+    .where(isAnyOf(barcodeKey, barcodes.map(normalizeBarcode)));
+  return new Map(rows.map(row => [row.barcodeKey, row]));
+}
 
 export async function releaseBarcodes(
   tx: Transaction,

@@ -9,6 +9,7 @@ import type {z} from 'zod';
 import type {ServerContext} from '../../context';
 import {isAnyOf} from '../../db/batches';
 import {READ_SNAPSHOT, type QueryExecutor} from '../../db/database';
+import {createPage} from '../../db/paging';
 import {requireFound} from '../../http/ApiError';
 import {listRunningOffers} from '../offers/queries';
 import {webOffers} from '../offers/tables';
@@ -109,9 +110,10 @@ export async function searchProducts(
     condition,
     limit + 1,
   );
-  const page = matches.slice(0, limit);
-  return {
-    products: page,
-    nextCursor: matches.length > limit ? (page.at(-1)?.code ?? null) : null,
-  };
+  const {rows, nextCursor} = createPage(
+    matches,
+    limit,
+    product => product.code,
+  );
+  return {products: rows, nextCursor};
 }

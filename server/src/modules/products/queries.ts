@@ -1,11 +1,10 @@
-import {normalizeBarcode} from '@voltagora/domain';
 import {and, eq, not, sql} from 'drizzle-orm';
-import {isAnyOf, splitIntoBatches} from '../../db/batches';
+import {isAnyOf} from '../../db/batches';
 import type {QueryExecutor} from '../../db/database';
 import {definePreparedQuery} from '../../db/preparedQuery';
 import {ApiError} from '../../http/ApiError';
 import {selectEffectivePriceCents} from '../prices/effectivePrice';
-import {productBarcodes, products, type ProductRow} from './tables';
+import {products, type ProductRow} from './tables';
 
 export type PricedProduct = Pick<
   ProductRow,
@@ -42,22 +41,6 @@ export async function findPricedProducts(
 ): Promise<Map<string, PricedProduct>> {
   const rows = await getPricingQuery(executor).execute({ids, now});
   return new Map(rows.map(row => [row.id, row]));
-}
-
-/** Returns the id of the product that has each of `barcodes`, keyed by `normalizeBarcode`. */
-export async function findBarcodeOwners(
-  executor: QueryExecutor,
-  barcodes: readonly string[],
-): Promise<Map<string, string>> {
-  const productIdsByKey = new Map<string, string>();
-  for (const batch of splitIntoBatches(barcodes)) {
-    const rows = await executor
-      .select()
-      .from(productBarcodes)
-      .where(isAnyOf(productBarcodes.barcodeKey, batch.map(normalizeBarcode)));
-    rows.forEach(row => productIdsByKey.set(row.barcodeKey, row.productId));
-  }
-  return productIdsByKey;
 }
 
 export async function isProductLive(

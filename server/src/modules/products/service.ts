@@ -17,10 +17,9 @@ import {deleteRow, deleteRows} from '../catalogue/deleteRows';
 import type {CatalogueWrite} from '../catalogue/writeCatalogue';
 import {findCategory} from '../categories/service';
 import {webOffers} from '../offers/tables';
-import {releaseBarcodes} from './barcodes';
+import {findBarcodeOwners, releaseBarcodes} from './barcodes';
 import {getProduct} from './lookup';
 import type {ProductRecord} from './productEdits';
-import {findBarcodeOwners} from './queries';
 import {findStoredProducts, type StoredProduct} from './storedProducts';
 import {products} from './tables';
 import {upsertProducts} from './upsertProducts';
@@ -88,9 +87,9 @@ async function assertBarcodesAvailable(
   tx: Transaction,
   {id, barcodes}: ProductRecord,
 ): Promise<void> {
-  const ownerIdsByKey = await findBarcodeOwners(tx, barcodes);
+  const ownersByKey = await findBarcodeOwners(tx, barcodes);
   for (const barcode of barcodes) {
-    const productId = ownerIdsByKey.get(normalizeBarcode(barcode)) ?? id;
+    const productId = ownersByKey.get(normalizeBarcode(barcode))?.id ?? id;
     if (productId !== id) {
       throw new ApiError(
         'conflict',

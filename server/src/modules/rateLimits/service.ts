@@ -1,8 +1,8 @@
-import {createHmac} from 'node:crypto';
 import {getTableName, lt} from 'drizzle-orm';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import type {ServerContext} from '../../context';
 import {ApiError} from '../../http/ApiError';
+import {computeKeyedHash} from '../../keyedHash';
 import {rateLimits} from './tables';
 
 /** At most `points` attempts for one key in a window of `durationSeconds`, over all instances. */
@@ -30,9 +30,7 @@ function createLimiter(
 
 /** Keys are network and e-mail addresses, so only their keyed hashes are stored. */
 function hashKey(context: ServerContext, key: string): string {
-  return createHmac('sha256', context.config.jwtSecret)
-    .update(`rate-limit:${key}`)
-    .digest('base64url');
+  return computeKeyedHash(context, 'rate-limit', key);
 }
 
 function createRateLimitError(

@@ -12,7 +12,7 @@ function decodeText(bytes: Uint8Array, charset: string): string {
   // Valid UTF-8 can itself hold U+FFFD. UTF-16 without a BOM decodes to alternating NULs.
   if ((text.includes('\ufffd') && !isUtf8(bytes)) || /^.?\0/s.test(text)) {
     throw createFileError(
-      `is not valid ${charset} text, and its encoding cannot be told from its bytes. ` +
+      `is not valid ${charset} text, and its encoding cannot be determined from its bytes. ` +
         'Save it as CSV UTF-8 or XLSX, or name the encoding with charset (--encoding in the CLI), ' +
         'such as windows-1253 for Greek or windows-1252 for Western European text',
     );
@@ -55,7 +55,7 @@ export function openCsvSheet(
           rowNumber += 1;
           if (errors.length > 0) {
             throw createFileError(
-              `row ${rowNumber} has an unclosed or misplaced quote, so the rows after it cannot be told apart. ` +
+              `row ${rowNumber} has an unclosed or misplaced quote, so the rows after it cannot be separated. ` +
                 'Enclose the whole cell in quotes and double each quote inside it',
             );
           }
