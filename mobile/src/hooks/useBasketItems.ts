@@ -12,7 +12,7 @@ export interface BasketItem extends BasketLine, OrderLine {
   status: 'available' | 'unavailable' | 'unknown';
 }
 
-interface BasketItemsRead {
+export interface BasketItemsRead {
   /** Undefined until the local catalogue has been read. */
   items: BasketItem[] | undefined;
   hasFailed: boolean;

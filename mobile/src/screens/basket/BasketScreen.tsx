@@ -1,6 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {calculateOrderTotals, MAX_BASKET_LINE_COUNT} from '@voltagora/domain';
-import {useCallback, type ReactNode} from 'react';
+import {memo, useCallback, useDeferredValue, type ReactNode} from 'react';
 import {LiveText} from '../../components/AppText';
 import {ErrorState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -10,22 +10,18 @@ import {ListSkeleton} from '../../components/Skeleton';
 import {selectBasketItemCount} from '../../features/basket/basketSelectors';
 import {basketSyncRequested} from '../../features/basket/basketSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
-import {useBasketItems} from '../../hooks/useBasketItems';
+import {useBasketItems, type BasketItemsRead} from '../../hooks/useBasketItems';
 import {formatCount} from '../../utils/formatting';
 import {BasketFooter} from './components/BasketFooter';
 import {BasketList} from './components/BasketList';
 import {EmptyBasket} from './components/EmptyBasket';
 
-export function BasketScreen(): ReactNode {
-  const dispatch = useAppDispatch();
-  const itemCount = useAppSelector(selectBasketItemCount);
-  const {items, hasFailed, retryRead} = useBasketItems();
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(basketSyncRequested());
-    }, [dispatch]),
-  );
-
+const BasketContent = memo(function BasketContentView({
+  itemCount,
+  items,
+  hasFailed,
+  retryRead,
+}: BasketItemsRead & {itemCount: number}): ReactNode {
   const header = (
     <ScreenHeader title="Basket" leading={null}>
       {itemCount > 0 && (
@@ -64,5 +60,27 @@ export function BasketScreen(): ReactNode {
       <OfflineBanner />
       <BasketList items={items} totals={totals} isOverLimit={isOverLimit} />
     </Screen>
+  );
+});
+
+export function BasketScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const itemCount = useAppSelector(selectBasketItemCount);
+  const read = useBasketItems();
+  // A covered basket redraws at low priority, so it does not delay Add to basket on another screen.
+  const deferredItemCount = useDeferredValue(itemCount);
+  const deferredItems = useDeferredValue(read.items);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(basketSyncRequested());
+    }, [dispatch]),
+  );
+  return (
+    <BasketContent
+      {...read}
+      itemCount={isFocused ? itemCount : deferredItemCount}
+      items={isFocused ? read.items : deferredItems}
+    />
   );
 }
