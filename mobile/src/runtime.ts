@@ -3,6 +3,7 @@ import {Mutex} from 'async-mutex';
 import {KEY_PREFIX} from 'redux-persist';
 import {openCatalogueRepository} from './catalogue/repository';
 import type {CatalogueReader} from './catalogue/types';
+import {refreshConnectionType} from './features/lifecycle/connectionThunks';
 import {
   connectionChanged,
   routeRequested,
@@ -121,7 +122,7 @@ async function createInstance(
     stateStorage,
   );
 
-  store.dispatch(connectionChanged(await network.getConnectionType()));
+  await store.dispatch(refreshConnectionType());
   setupListeners(store.dispatch, (dispatch, {onOnline, onOffline}) =>
     network.subscribe(connectionType => {
       dispatch(connectionChanged(connectionType));

@@ -22,6 +22,11 @@ export function useCatalogueField<Field extends keyof CatalogueSnapshot>(
   );
 }
 
+/** Returns whether a sync has ever completed on this device. */
+export function useHasSynced(): boolean {
+  return useCatalogueField('lastSyncAtMs') !== null;
+}
+
 export function useSyncStatus(): SyncStatus {
   const {catalogueSync} = useServices();
   return useSyncExternalStore(

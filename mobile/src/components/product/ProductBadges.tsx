@@ -31,21 +31,15 @@ export function getAvailabilityBadge({onlineAvailable, stockStatus}: Product): {
 
 interface DiscountBadgeProps {
   price: Omit<EffectivePrice, 'offer'>;
-  /** Text after the percentage, such as ` until 10 Jan`. */
-  suffix?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing for a saving below 1%. */
-export function DiscountBadge({
-  price,
-  suffix = '',
-  style,
-}: DiscountBadgeProps): ReactNode {
+export function DiscountBadge({price, style}: DiscountBadgeProps): ReactNode {
   const percent = calculateDiscountPercent(price);
   return (
     percent > 0 && (
-      <Badge tone="discount" label={`−${percent}%${suffix}`} style={style} />
+      <Badge tone="discount" label={`−${percent}%`} style={style} />
     )
   );
 }

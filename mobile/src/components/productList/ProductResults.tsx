@@ -9,6 +9,7 @@ import {PAGE_MARGIN} from '../../theme';
 import {Banner} from '../Banner';
 import {Deferred, SKELETON_DELAY_MS} from '../Deferred';
 import {EmptyState, ErrorState} from '../EmptyState';
+import {getDefaultSort} from './defaultSort';
 import {listActiveFilters} from './filterEditing';
 import {ListToolbar} from './ListToolbar';
 import {
@@ -36,7 +37,7 @@ export const ProductResults = memo(function ProductResultsView({
   onProductOpen,
 }: ProductResultsProps): ReactNode {
   const [{sort, filters}, setOptions] = useState<Omit<ProductQuery, 'source'>>({
-    sort: source.type === 'new' ? 'newest' : 'relevance',
+    sort: getDefaultSort(source),
     filters: EMPTY_FILTERS,
   });
   const query = useMemo(

@@ -1,13 +1,17 @@
 import {useDeferredValue, type ReactNode} from 'react';
 import {useServices} from '../../context/ServicesContext';
-import {useCatalogueField, useSyncStatus} from '../../hooks/useCatalogue';
+import {
+  useCatalogueField,
+  useHasSynced,
+  useSyncStatus,
+} from '../../hooks/useCatalogue';
 import {EmptyState, ErrorState} from '../EmptyState';
 import {FirstSyncBanner, SyncProgress} from './FirstSyncBanner';
 
 function FirstSyncState(): ReactNode {
   const {catalogueSync} = useServices();
   const status = useSyncStatus();
-  const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
+  const hasSynced = useHasSynced();
   const retrySync = (): unknown => catalogueSync.runSync();
 
   if (status.phase === 'waiting') {
@@ -64,7 +68,7 @@ function FirstSyncState(): ReactNode {
 export function CatalogueGate({children}: {children: ReactNode}): ReactNode {
   // Deferring lets React mount `children` in slices while the download continues.
   const isEmpty = useDeferredValue(useCatalogueField('productCount') === 0);
-  const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
+  const hasSynced = useHasSynced();
   return isEmpty ? (
     <FirstSyncState />
   ) : (

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useCatalogueField, type CatalogueRead} from '../../hooks/useCatalogue';
+import {useHasSynced, type CatalogueRead} from '../../hooks/useCatalogue';
 import {ErrorState} from '../EmptyState';
 import {ListSkeleton} from '../Skeleton';
 import {CatalogueGate} from './CatalogueGate';
@@ -17,7 +17,7 @@ export function CatalogueListLoader<Item>({
   emptyState,
   children,
 }: CatalogueListLoaderProps<Item>): ReactNode {
-  const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
+  const hasSynced = useHasSynced();
   if (hasFailed) {
     return <ErrorState onRetry={retryRead} />;
   }

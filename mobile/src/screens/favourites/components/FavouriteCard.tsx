@@ -14,7 +14,7 @@ import type {SavedFavourite} from '../../../features/favourites/favouritesSlice'
 import {removeFavourite} from '../../../features/favourites/favouritesThunks';
 import {selectIsOffline} from '../../../features/lifecycle/lifecycleSlice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
-import {useCatalogueField} from '../../../hooks/useCatalogue';
+import {useHasSynced} from '../../../hooks/useCatalogue';
 import {RADII} from '../../../theme';
 
 const UNKNOWN_NAME = 'Saved product';
@@ -29,7 +29,7 @@ function MissingProductRow({
   children: ReactNode;
 }): ReactNode {
   const isUnreachable = useAppSelector(selectIsOffline) || hasRefreshFailed;
-  const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
+  const hasSynced = useHasSynced();
   // A restored favourite without a name can be newer than the last sync.
   const isDiscontinued = hasSynced && (name !== undefined || !isUnreachable);
   return (

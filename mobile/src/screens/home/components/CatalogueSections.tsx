@@ -6,7 +6,11 @@ import {
   type ProductSource,
 } from '../../../catalogue/types';
 import {HeadlinePanel} from '../../../components/HeadlinePanel';
-import {useCatalogueField, useCatalogueRead} from '../../../hooks/useCatalogue';
+import {
+  useCatalogueField,
+  useHasSynced,
+  useCatalogueRead,
+} from '../../../hooks/useCatalogue';
 import {useMainCategories} from '../../../hooks/useCategories';
 import {CategoryShortcuts} from './CategoryShortcuts';
 import {FeaturedProducts} from './FeaturedProducts';
@@ -54,7 +58,7 @@ export function CatalogueSections(): ReactNode {
     useCatalogueRead(readHasFeaturedProducts).data === false;
   const hasOffers = useCatalogueField('activeOffers').length > 0;
   // The largest categories change with each page of the first sync.
-  const hasSynced = useCatalogueField('lastSyncAtMs') !== null;
+  const hasSynced = useHasSynced();
   return (
     <>
       {needsFallback && !hasOffers && (

@@ -6,6 +6,7 @@ import {
 } from '../../../catalogue/types';
 import {Banner} from '../../../components/Banner';
 import {ProductCarousel} from '../../../components/product/ProductCarousel';
+import {getDefaultSort} from '../../../components/productList/defaultSort';
 import {TextButton} from '../../../components/TextButton';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCatalogueRead} from '../../../hooks/useCatalogue';
@@ -32,7 +33,7 @@ export function FeaturedProducts({
       async (catalogue: CatalogueReader) => {
         const result = await catalogue.queryProducts({
           source,
-          sort: source.type === 'new' ? 'newest' : 'relevance',
+          sort: getDefaultSort(source),
           filters: EMPTY_FILTERS,
         });
         return result.loadProducts(0, FEATURED_PRODUCT_COUNT);
